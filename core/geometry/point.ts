@@ -1,0 +1,12 @@
+export type Point = { readonly x: number; readonly y: number }
+
+export function getDistance(first: Point, second: Point): number {
+	'worklet'
+	return Math.hypot(second.x - first.x, second.y - first.y)
+}
+
+/** Returns the point at `fraction` of the way from `start` (0) to `end` (1). */
+export function interpolatePoints(start: Point, end: Point, fraction: number): Point {
+	'worklet'
+	return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction }
+}

@@ -1,0 +1,47 @@
+import {
+	AlphaType,
+	ColorType,
+	FilterMode,
+	MipmapMode,
+	type SkCanvas,
+	type SkImage,
+	type SkPaint
+} from '@shopify/react-native-skia'
+
+import type { Rect, Size } from '../geometry/size'
+import type { RgbaImage } from '../vision/rgbaImage'
+import type { ImageRenderer } from './imageRenderer'
+
+export function getImageSize(image: SkImage): Size {
+	return { width: image.width(), height: image.height() }
+}
+
+/** Draws all of `image` into `target`, with mipmaps so that a large reduction does not alias. */
+export function drawImageInRect(
+	canvas: SkCanvas,
+	image: SkImage,
+	target: Rect,
+	paint?: SkPaint
+): void {
+	const source = { x: 0, y: 0, ...getImageSize(image) }
+	canvas.drawImageRectOptions(image, source, target, FilterMode.Linear, MipmapMode.Linear, paint)
+}
+
+export function resizeImage(renderer: ImageRenderer, image: SkImage, size: Size): SkImage {
+	return renderer.renderImage(size, canvas =>
+		drawImageInRect(canvas, image, { x: 0, y: 0, ...size })
+	)
+}
+
+/** Copies every pixel of `image` synchronously, so downscale large images first. */
+export function readRgbaPixels(image: SkImage): RgbaImage {
+	const size = getImageSize(image)
+	const data = image.readPixels(0, 0, {
+		...size,
+		colorType: ColorType.RGBA_8888,
+		alphaType: AlphaType.Unpremul
+	})
+	if (!data) throw new Error(`Cannot read the pixels of a ${size.width}x${size.height} px image`)
+	// Skia returns a Float32Array only for ColorType.RGBA_F32.
+	return { ...size, data: data as Uint8Array }
+}
