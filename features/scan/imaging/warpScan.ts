@@ -1,0 +1,53 @@
+import { Skia, TileMode, type SkImage } from '@shopify/react-native-skia'
+
+import { computeHomography } from '../../../core/geometry/homography'
+import { getDistance } from '../../../core/geometry/point'
+import { createRectQuad, type Quad } from '../../../core/geometry/quad'
+import { limitLongEdge, type Size } from '../../../core/geometry/size'
+import { withDisposalScope } from '../../../core/imaging/disposalScope'
+import { MAX_IMAGE_EDGE, type ImageRenderer } from '../../../core/imaging/imageRenderer'
+
+/** This cubic filter keeps pencil lines sharp, where bilinear sampling blurs them. */
+const CATMULL_ROM = { b: 0, c: 0.5 }
+
+/** Returns the smallest size of `aspectRatio` that shrinks no side of `corners`, within the limit. */
+function computeScanSize(corners: Quad, aspectRatio: number): Size {
+	const [top, right, bottom, left] = corners.map((corner, index) =>
+		getDistance(corner, corners[(index + 1) % 4])
+	)
+	const height = Math.max(left, right, top / aspectRatio, bottom / aspectRatio)
+	return limitLongEdge({ width: height * aspectRatio, height }, MAX_IMAGE_EDGE)
+}
+
+/**
+ * Rectifies the area of `photo` inside `corners`, in pixels, to `aspectRatio` (width / height).
+ * The first corner becomes the top left. Throws a RangeError if `corners` is degenerate.
+ */
+export function warpScan(
+	renderer: ImageRenderer,
+	photo: SkImage,
+	corners: Quad,
+	aspectRatio: number
+): SkImage {
+	const size = computeScanSize(corners, aspectRatio)
+	const photoToScan = computeHomography(corners, createRectQuad({ x: 0, y: 0, ...size }))
+	if (!photoToScan) throw new RangeError(`corners is degenerate: ${JSON.stringify(corners)}`)
+
+	return withDisposalScope(track => {
+		// Clamping keeps the scan opaque where a corner lies on or beyond the edge of the photo.
+		const shader = photo.makeShaderCubic(
+			TileMode.Clamp,
+			TileMode.Clamp,
+			CATMULL_ROM.b,
+			CATMULL_ROM.c,
+			track(Skia.Matrix(photoToScan))
+		)
+		const paint = track(Skia.Paint())
+		paint.setShader(track(shader))
+		return renderer.renderImage(size, canvas => {
+			// An imported picture can be transparent.
+			canvas.drawColor(Skia.Color('white'))
+			canvas.drawPaint(paint)
+		})
+	})
+}
