@@ -1,0 +1,59 @@
+import type { SkImage } from '@shopify/react-native-skia'
+
+import { waitForDuration } from '../async/delay'
+import type { Quad } from '../geometry/quad'
+import { getLongEdge, limitLongEdge, type Size } from '../geometry/size'
+import { findSheet, type SheetImages } from '../vision/corners/findSheet'
+import { getImageSize, readRgbaPixels, resizeImage } from './imagePixels'
+import type { ImageRenderer } from './imageRenderer'
+
+export type DetectionQuality = 'live' | 'final'
+
+/** The search image is sized by area, so that the run time does not depend on the aspect ratio. */
+const RESOLUTIONS = {
+	live: { searchPixelCount: 240 * 180, detailLongEdge: 480 },
+	final: { searchPixelCount: 320 * 240, detailLongEdge: 1024 }
+}
+
+function limitPixelCount(size: Size, maxPixelCount: number): Size {
+	const scale = Math.sqrt(maxPixelCount / (size.width * size.height))
+	return limitLongEdge(size, scale * getLongEdge(size))
+}
+
+/** The Skia stage of `detectSheet`: downscales `image` and reads its pixels. */
+export function readSheetImages(
+	renderer: ImageRenderer,
+	image: SkImage,
+	quality: DetectionQuality
+): SheetImages {
+	const { searchPixelCount, detailLongEdge } = RESOLUTIONS[quality]
+	const detailSize = limitLongEdge(getImageSize(image), detailLongEdge)
+	const detailImage = resizeImage(renderer, image, detailSize)
+	let searchImage: SkImage | undefined
+	try {
+		searchImage = resizeImage(renderer, detailImage, limitPixelCount(detailSize, searchPixelCount))
+		return { search: readRgbaPixels(searchImage), detail: readRgbaPixels(detailImage) }
+	} finally {
+		searchImage?.dispose()
+		detailImage.dispose()
+	}
+}
+
+function yieldToEventLoop(): Promise<void> {
+	return waitForDuration(0)
+}
+
+/**
+ * Returns the corners of the sheet or canvas in `image`, normalized to 0-1 and clockwise from the
+ * top left, or null if there is none. A corner that the image crops lies slightly outside 0-1.
+ * Yields to the event loop between stages. `image` must stay alive until the promise settles.
+ */
+export async function detectSheet(
+	renderer: ImageRenderer,
+	image: SkImage,
+	quality: DetectionQuality
+): Promise<Quad | null> {
+	const images = readSheetImages(renderer, image, quality)
+	await yieldToEventLoop()
+	return findSheet(images, yieldToEventLoop)
+}
