@@ -5,7 +5,10 @@ import { createId } from './createId'
 
 const FORMAT_VERSION = 1
 
-export type TableContent<Data> = { records: Data[]; unreadableIds: string[] }
+/** The ID of the record in a table that holds only one. */
+export const SINGLE_RECORD_ID = 'current'
+
+type TableContent<Data> = { records: Data[]; unreadableIds: string[] }
 
 /**
  * Records of one type, each under the key `<name>/<id>` as `{ version, data }` JSON. A record that
@@ -32,6 +35,10 @@ export class RecordTable<Data> {
 			else content.records.push(record)
 		}
 		return content
+	}
+
+	hasUnreadableRecords(): boolean {
+		return this.readAll().unreadableIds.length > 0
 	}
 
 	/**

@@ -1,0 +1,17 @@
+import { commonText } from '../../i18n/commonText'
+import { IconButton } from '../IconButton'
+
+type Props = { torchOn: boolean; onChange: (torchOn: boolean) => void }
+
+export function TorchButton({ torchOn, onChange }: Props) {
+	return (
+		<IconButton
+			role="switch"
+			aria-checked={torchOn}
+			icon="flashlight"
+			label={commonText.torch}
+			fill={torchOn ? 'accent' : 'panel'}
+			onPress={() => onChange(!torchOn)}
+		/>
+	)
+}

@@ -1,0 +1,17 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Toaster } from 'sonner-native'
+
+import { HEADER_HEIGHT } from '../../theme/layout'
+
+/** Shows toasts below the header, so that Back and Close stay reachable. */
+export function ToastHost() {
+	const insets = useSafeAreaInsets()
+	return (
+		<Toaster
+			position="top-center"
+			offset={insets.top + HEADER_HEIGHT + 4}
+			visibleToasts={2}
+			gap={8}
+		/>
+	)
+}

@@ -1,0 +1,21 @@
+import { AccessibilityInfo, Platform } from 'react-native'
+import { toast } from 'sonner-native'
+
+import type { Notice } from './notice'
+import { ToastCard } from './ToastCard'
+
+const SHORT_DURATION_MS = 3000
+const LONG_DURATION_MS = 6000
+
+export function showToast(notice: Notice): void {
+	// A repeated notice replaces its predecessor instead of stacking.
+	const id = notice.title
+	toast.custom(<ToastCard notice={notice} onDismiss={() => toast.dismiss(id)} />, {
+		id,
+		duration: notice.detail || notice.action ? LONG_DURATION_MS : SHORT_DURATION_MS
+	})
+	// The toaster's live region is announced on Android only.
+	if (Platform.OS === 'ios') {
+		AccessibilityInfo.announceForAccessibility(`${notice.title}. ${notice.detail ?? ''}`)
+	}
+}
