@@ -1,0 +1,103 @@
+import { Skia, type SkCanvas, type SkColor, type SkImage } from '@shopify/react-native-skia'
+
+import type { Point } from '../../../geometry/point'
+import { clampValue } from '../../../geometry/scalar'
+import { scaleToLongEdge } from '../../../geometry/size'
+import { getImageSize } from '../../imagePixels'
+import type { ImageRenderer } from '../../imageRenderer'
+import { extractStrokes, MIN_RELATIVE_SCORE } from './extractStrokes'
+import { computeResponseMaps, DETAIL_SIGMA_PX } from './responseMaps'
+import type { ScalarMap } from './scalarMap'
+import {
+	averageAlongStroke,
+	getPolylineLength,
+	moveAlongNormal,
+	sampleAlongNormal,
+	subdividePoints,
+	type Stroke,
+	type StrokePoint
+} from './strokePoints'
+
+/** Strokes are extracted at this long edge, so that they look the same at any resolution. */
+const ANALYSIS_EDGE_PX = 1024
+/** Line weight grows with contrast. In pixels at `ANALYSIS_EDGE_PX`. */
+const MIN_HALF_WIDTH_PX = 0.65
+const MAX_HALF_WIDTH_PX = 1.9
+/** The response of black ink on white paper, in levels. */
+const FULL_WIDTH_RESPONSE = 60
+const END_WIDTH_RATIO = 0.5
+/** Longer segments show as corners when the overlay is zoomed. */
+const MAX_SEGMENT_PX = 3.5
+/** Distance on both sides of a stroke at which its luminance range is measured. */
+const SIDE_OFFSET_PX = 4
+
+function subdivideUntilSmooth(points: StrokePoint[], maxSegmentPx: number): StrokePoint[] {
+	if (getPolylineLength(points) <= maxSegmentPx * (points.length - 1)) return points
+	return subdivideUntilSmooth(subdividePoints(points), maxSegmentPx)
+}
+
+function getStrokeOutline(stroke: Stroke, analysisScale: number): Point[] {
+	const points = subdivideUntilSmooth(stroke.points, MAX_SEGMENT_PX * analysisScale)
+	const halfWidths = points.map(({ response }, index) => {
+		const weight = Math.sqrt(clampValue(response / FULL_WIDTH_RESPONSE, 0, 1))
+		const halfWidth = MIN_HALF_WIDTH_PX + (MAX_HALF_WIDTH_PX - MIN_HALF_WIDTH_PX) * weight
+		const isEnd = index === 0 || index === points.length - 1
+		return halfWidth * analysisScale * (isEnd ? END_WIDTH_RATIO : 1)
+	})
+	const getSide = (sign: number) =>
+		points.map((point, index) => moveAlongNormal(point, sign * halfWidths[index]))
+	return [...getSide(1), ...getSide(-1).reverse()]
+}
+
+function encodeStroke({ points, score }: Stroke, luminance: ScalarMap): SkColor {
+	const levels = [-SIDE_OFFSET_PX, 0, SIDE_OFFSET_PX].map(offsetPx =>
+		averageAlongStroke(points, point => sampleAlongNormal(luminance, point, offsetPx))
+	)
+	// Maps the lowest score to 0, a score of 1 to the default threshold, and infinity to 1.
+	const strength = 1 - MIN_RELATIVE_SCORE / score
+	return Float32Array.of(strength, Math.min(...levels) / 255, Math.max(...levels) / 255, 1)
+}
+
+function drawStrokes(
+	canvas: SkCanvas,
+	strokes: Stroke[],
+	luminance: ScalarMap,
+	analysisScale: number
+): void {
+	const paint = Skia.Paint()
+	// The best stroke is drawn last, so that hiding a weaker one leaves no gap in it.
+	for (const stroke of [...strokes].reverse()) {
+		const path = Skia.Path.Polygon(getStrokeOutline(stroke, analysisScale), true)
+		paint.setColor(encodeStroke(stroke, luminance))
+		canvas.drawPath(path, paint)
+		path.dispose()
+	}
+	paint.dispose()
+}
+
+/**
+ * Traces `reference` into strokes and draws them with a long edge of `longEdgePx`. Red holds the
+ * strength of a stroke, green and blue its darkest and lightest luminance, and alpha its coverage.
+ * `relativeSigma` is an additional blur, as a fraction of the long edge.
+ */
+export function renderLineField(
+	renderer: ImageRenderer,
+	reference: SkImage,
+	relativeSigma: number,
+	longEdgePx: number
+): SkImage {
+	// The fixed blur on a smaller image equals a larger blur, and costs less.
+	const analysisScale =
+		DETAIL_SIGMA_PX / Math.hypot(DETAIL_SIGMA_PX, relativeSigma * ANALYSIS_EDGE_PX)
+	const analysisSize = scaleToLongEdge(getImageSize(reference), ANALYSIS_EDGE_PX * analysisScale)
+	const maps = computeResponseMaps(renderer, reference, analysisSize)
+	const strokes = extractStrokes(maps)
+
+	const size = scaleToLongEdge(getImageSize(reference), longEdgePx)
+	return renderer.renderImage(size, canvas => {
+		canvas.scale(size.width / analysisSize.width, size.height / analysisSize.height)
+		// Map coordinates address pixel centers.
+		canvas.translate(0.5, 0.5)
+		drawStrokes(canvas, strokes, maps.luminance, analysisScale)
+	})
+}
