@@ -2,13 +2,17 @@ import type { Services } from '../services/services'
 import { scanSchema, type Scan } from '../storage/schemas/scan'
 import { FileRecordStore } from './FileRecordStore'
 
+export const SCAN_DIRECTORY = 'scans'
+
+export type ScanStore = FileRecordStore<Scan>
+
 /** Holds the scan in progress. */
-export function createScanStore(services: Services): FileRecordStore<Scan> {
+export function createScanStore(services: Services): ScanStore {
 	return new FileRecordStore(services, {
 		tableName: 'scan',
 		schema: scanSchema,
-		fileDirectory: 'scans',
-		listFiles: scan =>
-			[scan.rawUri, scan.thumbnailUri, scan.outputUri].filter(path => path !== null)
+		fileDirectory: SCAN_DIRECTORY,
+		listFiles: ({ rawUri, previewUri, thumbnailUri, warpedUri, outputUri }) =>
+			[rawUri, previewUri, thumbnailUri, warpedUri, outputUri].filter(path => path !== null)
 	})
 }
