@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, type ComponentType } from 'react'
 
+import { CAMERA_SIZE, DEFAULT_FOCAL_LENGTH_35MM } from '../core/geometry/cameraSpace'
 import { limitLongEdge, scaleToLongEdge, type Size } from '../core/geometry/size'
 import type {
 	Camera,
@@ -13,9 +14,9 @@ import { ServiceError } from '../core/services/serviceError'
 import type { FakeSettingsStore } from './FakeSettingsStore'
 import type { FakeFileStorage } from './fileStorage.fake'
 import type { MediaBackend } from './mediaBackend'
-import { DRAWING_VIEW_SIZE, FOCAL_LENGTH_35MM, SENSOR_SIZE } from './scene/sceneGeometry'
+import { SENSOR_SIZE } from './scene/sceneGeometry'
 
-const PREVIEW_SIZES = { drawing: DRAWING_VIEW_SIZE, scan: SENSOR_SIZE }
+const PREVIEW_SIZES = { drawing: CAMERA_SIZE, scan: SENSOR_SIZE }
 /** Frames have at most the resolution of 1080p video. */
 const FRAME_LONG_EDGE = 1920
 
@@ -77,7 +78,7 @@ export class FakeCamera implements Camera {
 		const { photoLongEdge, photoRotationDeg } = this.settings.getSnapshot()
 		const size = scaleToLongEdge(SENSOR_SIZE, photoLongEdge)
 		const { uri } = await this.takePicture(size, photoRotationDeg)
-		return { uri, focalLength35mm: FOCAL_LENGTH_35MM }
+		return { uri, focalLength35mm: DEFAULT_FOCAL_LENGTH_35MM }
 	}
 
 	async recordVideo({ withAudio, maxDurationSeconds }: RecordingOptions): Promise<CameraVideo> {

@@ -1,3 +1,4 @@
+import { DEFAULT_FOCAL_LENGTH_35MM } from '../core/geometry/cameraSpace'
 import { scaleToLongEdge } from '../core/geometry/size'
 import type { ImagePicker, PickedImage, PickerSource } from '../core/services/imagePicker'
 import type { Permissions } from '../core/services/permissions'
@@ -5,7 +6,7 @@ import { ServiceError } from '../core/services/serviceError'
 import type { FakeSettingsStore } from './FakeSettingsStore'
 import type { FakeFileStorage } from './fileStorage.fake'
 import type { ChosenFile, MediaBackend } from './mediaBackend'
-import { FOCAL_LENGTH_35MM, SENSOR_SIZE } from './scene/sceneGeometry'
+import { SENSOR_SIZE } from './scene/sceneGeometry'
 
 export class FakeImagePicker implements ImagePicker {
 	/** If set, the next `pickImage` call returns this file. */
@@ -39,7 +40,7 @@ export class FakeImagePicker implements ImagePicker {
 	private async takePhoto(): Promise<ChosenFile> {
 		const size = scaleToLongEdge(SENSOR_SIZE, this.settings.getSnapshot().photoLongEdge)
 		const { bytes } = await this.media.encodeScene({ size, torchOn: false }, 0)
-		return { bytes, focalLength35mm: FOCAL_LENGTH_35MM }
+		return { bytes, focalLength35mm: DEFAULT_FOCAL_LENGTH_35MM }
 	}
 
 	private copyToCache(file: ChosenFile | null): PickedImage | null {

@@ -1,4 +1,9 @@
 import {
+	CAMERA_SIZE,
+	DEFAULT_FOCAL_LENGTH_35MM,
+	getFocalLengthPx
+} from '../../core/geometry/cameraSpace'
+import {
 	composeMatrices,
 	createRotation,
 	createScale,
@@ -13,15 +18,12 @@ import type { SheetPose } from '../FakeSettingsStore'
 // Desk coordinates have their origin on the optical axis. At a pitch of 0, one desk unit is one
 // unit of the 720x1280 camera view.
 
-export const DRAWING_VIEW_SIZE: Size = { width: 720, height: 1280 }
 /** The whole 3:4 sensor, of which the drawing view is a centered crop. */
 export const SENSOR_SIZE: Size = { width: 960, height: 1280 }
-export const FOCAL_LENGTH_35MM = 26
 /** A4, in desk units. */
 export const SHEET_SIZE: Size = { width: 470, height: 470 * Math.SQRT2 }
 
-const FOCAL_LENGTH =
-	(FOCAL_LENGTH_35MM * Math.hypot(SENSOR_SIZE.width, SENSOR_SIZE.height)) / Math.hypot(36, 24)
+const FOCAL_LENGTH = getFocalLengthPx(CAMERA_SIZE, DEFAULT_FOCAL_LENGTH_35MM)
 /** Keeps the sheet between the top controls and the tool panel of the drawing screen. */
 const SHEET_REST_CENTER = { x: -14, y: -150 }
 const SHEET_REST_ROTATION_DEG = -1.5
@@ -47,7 +49,7 @@ export function getDeskToImageMatrix(pitchDeg: number, size: Size): Matrix3 {
 }
 
 /** Returns the sheet's corners in an image of `size` pixels; by default, in camera coordinates. */
-export function getSheetCorners(pose: SheetPose, size = DRAWING_VIEW_SIZE): Quad {
+export function getSheetCorners(pose: SheetPose, size = CAMERA_SIZE): Quad {
 	const sheetToImage = composeMatrices([
 		getSheetToDeskMatrix(pose),
 		getDeskToImageMatrix(pose.pitchDeg, size)

@@ -1,0 +1,29 @@
+import { AxeBuilder } from '@axe-core/playwright'
+
+import { expect, test } from './support/fixtures'
+import { loadScreenStates, waitForStablePage } from './support/screenStates'
+
+for (const state of loadScreenStates()) {
+	test(`${state.name} has no serious accessibility violation`, async ({
+		app,
+		page,
+		pageErrors,
+		storage,
+		touch
+	}) => {
+		await app.open(state.settings)
+		await state.reach({ app, page, pageErrors, storage, touch })
+		await waitForStablePage(page)
+
+		// Legacy mode skips the extra page that axe opens to merge the results of frames.
+		const { violations } = await new AxeBuilder({ page })
+			.options({ resultTypes: ['violations'] })
+			.setLegacyMode()
+			.analyze()
+
+		const findings = violations
+			.filter(({ impact }) => impact === 'serious' || impact === 'critical')
+			.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`))
+		expect(findings).toEqual([])
+	})
+}
