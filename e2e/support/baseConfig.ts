@@ -12,7 +12,7 @@ export const BASE_URL = `http://localhost:${PORT}`
 export const BUNDLE_TIMEOUT_MS = 900_000
 
 function findChromium(): string {
-	const directories = (process.env.PATH ?? '').split(path.delimiter)
+	const directories: string[] = (process.env.PATH ?? '').split(path.delimiter)
 	const candidates = CHROMIUM_NAMES.flatMap(name =>
 		directories.map(directory => path.join(directory, name))
 	)
