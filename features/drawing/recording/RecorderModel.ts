@@ -1,4 +1,5 @@
-import type { ShowNotice } from '../../../core/components/toast/notice'
+import { awaitWithTimeout } from '../../../core/async/timeout'
+import type { Notice, ShowNotice } from '../../../core/components/toast/notice'
 import { clampValue } from '../../../core/geometry/scalar'
 import { captureText } from '../../../core/i18n/captureText'
 import { commonText } from '../../../core/i18n/commonText'
@@ -22,6 +23,8 @@ export const PART_DURATION_MS = 10 * 60 * 1000
 const PART_TOLERANCE_MS = 5000
 /** A part that is stopped within this time can have no frame yet, and then the camera rejects. */
 const CAMERA_START_MS = 3000
+/** A permission request resolves shortly before the app, and its camera, are active again. */
+const FOREGROUND_TIMEOUT_MS = 3000
 
 const text = captureText.recording
 
@@ -53,10 +56,10 @@ export class RecorderModel extends Store<Snapshot> {
 
 	/** Resolves when the recording has started or was abandoned. Does nothing unless idle. */
 	async startRecording(): Promise<void> {
-		const { services, showNotice } = this.dependencies
+		const { services } = this.dependencies
 		if (this.getSnapshot().phase !== 'idle') return
 		if (services.fileStorage.getFreeByteCount() < START_FREE_BYTE_COUNT) {
-			return showNotice({ kind: 'error', title: text.noSpace, detail: commonText.storageFull })
+			return this.showNotice({ kind: 'error', title: text.noSpace, detail: commonText.storageFull })
 		}
 
 		this.stopReason = null
@@ -64,7 +67,7 @@ export class RecorderModel extends Store<Snapshot> {
 		const preparation = this.prepareRecording()
 		this.completion = preparation
 			.then(thumbnail => this.recordParts(thumbnail))
-			.catch(() => showNotice({ kind: 'error', title: text.failed }))
+			.catch(() => this.showNotice({ kind: 'error', title: text.failed }))
 			.finally(() => this.updateSnapshot({ phase: 'idle', startedAtMs: null }))
 		await preparation.catch(() => this.completion)
 	}
@@ -92,7 +95,7 @@ export class RecorderModel extends Store<Snapshot> {
 		if (isPhotoLibrary(captures.getNextDestination())) {
 			await permissions.requestAccess('photoLibrary')
 		}
-		await waitUntilForeground()
+		await awaitWithTimeout(waitUntilForeground(), FOREGROUND_TIMEOUT_MS)
 
 		// Android's preview is blank while it enters video mode, so the frame is taken first.
 		const thumbnail = new ThumbnailFrame(this.dependencies.services)
@@ -101,12 +104,15 @@ export class RecorderModel extends Store<Snapshot> {
 	}
 
 	private async recordParts(firstThumbnail: ThumbnailFrame): Promise<void> {
-		const { services, stores, showNotice } = this.dependencies
-		if (this.stopReason !== null) return void firstThumbnail.deleteUnusedFile()
+		const { services, stores } = this.dependencies
+		if (this.stopReason !== null) {
+			void firstThumbnail.deleteUnusedFile()
+			return
+		}
 
 		this.updateSnapshot({ phase: 'recording', startedAtMs: Date.now() })
 		if (!this.getSnapshot().withAudio && !stores.settings.getSnapshot().videoMuted) {
-			showNotice({ kind: 'info', title: text.silent })
+			this.showNotice({ kind: 'info', title: text.silent })
 		}
 		const stopWatching = watchInterruptions(services.fileStorage, cause => this.requestStop(cause))
 		await this.recordPart(1, firstThumbnail)
@@ -139,27 +145,30 @@ export class RecorderModel extends Store<Snapshot> {
 	}
 
 	private reportOutcome(outcome: SaveOutcome, partNumber: number | null): void {
-		const { showNotice, openQueue } = this.dependencies
 		const subject = partNumber === null ? undefined : text.part(partNumber)
-		showNotice(createCaptureNotice(outcome, openQueue, subject))
+		this.showNotice(createCaptureNotice(outcome, this.dependencies.openQueue, subject))
 	}
 
 	private reportStopReason(): void {
 		if (this.stopReason === null || this.stopReason === 'user') return
 		const detail = text.stopReasons[this.stopReason]
-		this.dependencies.showNotice({ kind: 'info', title: text.stopped, detail })
+		this.showNotice({ kind: 'info', title: text.stopped, detail })
 	}
 
 	private reportLostPart(partNumber: number, elapsedMs: number): void {
-		const { showNotice } = this.dependencies
 		const wasStoppedAtStart = this.stopReason !== null && elapsedMs < CAMERA_START_MS
 		if (!wasStoppedAtStart) {
 			const detail = partNumber === 1 ? text.tryAgain : text.earlierPartsKept
-			showNotice({ kind: 'error', title: text.failed, detail })
+			this.showNotice({ kind: 'error', title: text.failed, detail })
 		} else if (partNumber === 1) {
-			showNotice({ kind: 'info', title: text.tooShort })
+			this.showNotice({ kind: 'info', title: text.tooShort })
 		} else {
 			this.reportStopReason()
 		}
+	}
+
+	/** A toast that appears in the background would expire unseen. */
+	private showNotice(notice: Notice): void {
+		void waitUntilForeground().then(() => this.dependencies.showNotice(notice))
 	}
 }

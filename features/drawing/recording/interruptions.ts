@@ -1,6 +1,5 @@
 import { AppState, type AppStateStatus } from 'react-native'
 
-import { awaitWithTimeout } from '../../../core/async/timeout'
 import type { FileStorage } from '../../../core/services/fileStorage'
 
 /** Android discards a recording that runs out of space, and counts reserved blocks as free. */
@@ -8,8 +7,6 @@ export const STOP_FREE_BYTE_COUNT = 250e6
 /** Leaves room for about a minute of 1080p video above `STOP_FREE_BYTE_COUNT`. */
 export const START_FREE_BYTE_COUNT = 400e6
 export const FREE_SPACE_INTERVAL_MS = 2000
-/** The dismissal of a system prompt takes well under a second. */
-const FOREGROUND_TIMEOUT_MS = 3000
 
 export type Interruption = 'background' | 'lowSpace'
 
@@ -18,17 +15,15 @@ function isCameraSuspended(state: AppStateStatus): boolean {
 	return state === 'inactive' || state === 'background'
 }
 
-/** A permission request resolves before the app is active again. Rejects if it stays suspended. */
-export async function waitUntilForeground(): Promise<void> {
-	if (!isCameraSuspended(AppState.currentState)) return
-
-	let subscription: { remove(): void } | undefined
-	const activation = new Promise<void>(resolve => {
-		subscription = AppState.addEventListener('change', state => {
-			if (!isCameraSuspended(state)) resolve()
+export function waitUntilForeground(): Promise<void> {
+	if (!isCameraSuspended(AppState.currentState)) return Promise.resolve()
+	return new Promise(resolve => {
+		const subscription = AppState.addEventListener('change', state => {
+			if (isCameraSuspended(state)) return
+			subscription.remove()
+			resolve()
 		})
 	})
-	await awaitWithTimeout(activation, FOREGROUND_TIMEOUT_MS).finally(() => subscription?.remove())
 }
 
 /** Calls `listener` whenever a recording must end. Returns the unsubscriber. */
