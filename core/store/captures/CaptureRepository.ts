@@ -15,8 +15,9 @@ type LoadedCaptures = { captures: Capture[]; unreadableIds: string[] }
 
 /** No copy runs at launch, so every capture that remains has failed. */
 function toFailedCapture(capture: Capture, hasFile: boolean): Capture {
-	const error = hasFile ? (capture.error ?? 'interrupted') : 'fileMissing'
-	return { ...capture, status: 'failed', error }
+	if (!hasFile) return { ...capture, status: 'failed', error: 'fileMissing' }
+	const isErrorCurrent = capture.error !== null && capture.error !== 'fileMissing'
+	return { ...capture, status: 'failed', error: isErrorCurrent ? capture.error : 'interrupted' }
 }
 
 /** The records and files of captures. The order of its writes makes a kill between any two safe. */

@@ -19,6 +19,10 @@ export function toDestination({ uri, displayName }: PickedDirectory): Destinatio
 	return { destination: uri, destinationName: displayName }
 }
 
+export function hasDestinationAccess(target: Destination, folderSink: FolderSink): boolean {
+	return isPhotoLibrary(target) || folderSink.hasAccess(target.destination)
+}
+
 /** Returns true if `settings` select a directory whose grant has expired. */
 export function isAccessExpired(settings: Settings, folderSink: FolderSink): boolean {
 	const { type, folderUri } = settings.captureDestination

@@ -1,0 +1,32 @@
+import type { Notice } from '../../core/components/toast/notice'
+import { captureText } from '../../core/i18n/captureText'
+import { commonText } from '../../core/i18n/commonText'
+import { describeFailure } from '../../core/store/captures/captureNotice'
+import type { SaveOutcome } from '../../core/store/captures/CaptureStore'
+
+function getSubject(outcomes: SaveOutcome[]): string {
+	if (outcomes.length === 1) return captureText.kinds[outcomes[0].kind]
+	return captureText.captureCount(outcomes.length)
+}
+
+/** Summarizes the `outcomes` of one retry, at least one. A failure takes precedence. */
+export function createRetryNotice(outcomes: SaveOutcome[], openSystemSettings: () => void): Notice {
+	const { notices } = captureText
+	const failures = outcomes.filter(outcome => outcome.error !== null)
+	const firstError = failures.at(0)?.error
+	if (!firstError) {
+		const destinationNames = [...new Set(outcomes.map(outcome => outcome.destinationName))]
+		return {
+			kind: 'success',
+			title: notices.saved(getSubject(outcomes), destinationNames.join(', '))
+		}
+	}
+
+	const settingsAction = { label: commonText.openSettings, onPress: openSystemSettings }
+	return {
+		kind: 'error',
+		title: notices.notSaved(getSubject(failures)),
+		detail: describeFailure(firstError, failures[0]).cause,
+		action: firstError === 'permissionDenied' ? settingsAction : undefined
+	}
+}
