@@ -6,6 +6,20 @@ import type { PlaywrightTestConfig } from '@playwright/test'
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
 const REPOSITORY_ROOT = path.resolve(__dirname, '../..')
 const PORT = Number(process.env.E2E_PORT ?? 8081)
+const DISABLED_CHROMIUM_FEATURES = [
+	// The address bar's popup takes a third of the CPU time of each test's page load.
+	'WebUIOmniboxPopup',
+	'WebUIOmniboxAimPopup',
+	// This list replaces Playwright's, so it repeats the entries that affect requests and input.
+	'AimEnabled',
+	'AvoidUnnecessaryBeforeUnloadCheckSync',
+	'DestroyProfileOnBrowserClose',
+	'LensOverlay',
+	'MediaRouter',
+	'NetworkTimeServiceQuerying',
+	'OptimizationHints',
+	'PaintHolding'
+]
 
 export const BASE_URL = `http://localhost:${PORT}`
 /** A cold Metro build takes several minutes on two cores. */
@@ -46,6 +60,7 @@ export const baseConfig: PlaywrightTestConfig = {
 			executablePath: findChromium(),
 			args: [
 				'--disable-background-networking',
+				`--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`,
 				'--no-proxy-server',
 				'--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost'
 			]
