@@ -28,8 +28,6 @@ export type Finish = {
 /** Lengths are in frame units, which `getFrameUnit` derives from the artwork's size. */
 type BandShape = {
 	width: number
-	/** Additional width of the bottom side. */
-	bottomWeight?: number
 	/** Height above the next band inwards, which sets the length of the shadow on that band. */
 	elevation?: number
 }
@@ -41,11 +39,17 @@ export type MouldingBand = BandShape & {
 	ornament?: Ornament
 }
 
-export type MatBand = BandShape & { kind: 'mat'; texture: 'paper' | 'linen'; color: string }
+export type MatBand = BandShape & {
+	kind: 'mat'
+	texture: 'paper' | 'linen'
+	color: string
+	/** Additional width of the bottom side. */
+	bottomWeight?: number
+}
 
 /** One of the concentric rectangular rings that make up a frame. */
 export type Band = MouldingBand | MatBand
 
 export function getBottomWidth(band: Band): number {
-	return band.width + (band.bottomWeight ?? 0)
+	return band.kind === 'mat' ? band.width + (band.bottomWeight ?? 0) : band.width
 }

@@ -66,7 +66,8 @@ export const FRAMES: readonly Frame[] = [
 	]),
 	createFrame('floater', 'noLogo', [
 		createMoulding(0.03, 'flat', 'maple', { elevation: 0.03 }),
-		createMat(0.024, 'paper', '#2B2520')
+		createMat(0.022, 'paper', '#3D3329'),
+		createMoulding(0.005, 'round', 'black')
 	]),
 	createFrame('silver', 'logo', [
 		createMoulding(0.012, 'round', 'silver', { elevation: 0.003 }),

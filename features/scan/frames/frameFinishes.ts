@@ -10,11 +10,11 @@ export const FINISHES = {
 	driftwood: { material: 'wood', color: '#BDB3A4', darkColor: '#4A4036', gloss: 0 },
 	bamboo: { material: 'wood', color: '#E0BC74', darkColor: '#AD7B38', gloss: 0.5 },
 	gold: { material: 'metal', color: '#DDB458', darkColor: '#54330E', gloss: 0.55 },
-	antiqueGold: { material: 'metal', color: '#CFA85C', darkColor: '#3B230D', gloss: 0.35 },
+	antiqueGold: { material: 'metal', color: '#D4AF62', darkColor: '#3B230D', gloss: 0.5 },
 	brass: { material: 'metal', color: '#D6B777', darkColor: '#66491F', gloss: 0.95 },
 	silver: { material: 'metal', color: '#D2D2CF', darkColor: '#3C3B3A', gloss: 0.75 },
 	black: { material: 'paint', color: '#222224', darkColor: '#0A0A0B', gloss: 0.4 },
 	white: { material: 'paint', color: '#F1EFEA', darkColor: '#BDB8AE', gloss: 0.15 },
 	sage: { material: 'paint', color: '#93A38A', darkColor: '#4F5C49', gloss: 0.2 },
-	matCore: { material: 'paint', color: '#FFFDF7', darkColor: '#FFFDF7', gloss: 0 }
+	matCore: { material: 'paint', color: '#FAF7EE', darkColor: '#B5AE9F', gloss: 0 }
 } satisfies Record<string, Finish>

@@ -9,7 +9,7 @@ export type FrameLayout = { size: Size; artworkRect: Rect; logoRect: Rect | null
 /** Limits the frame unit of a panorama, whose frame would otherwise be wider than the artwork. */
 const MAX_UNIT_PER_SHORT_EDGE = 1.4
 /** In frame units. The widest band of every frame with a logo is wider than this. */
-const LOGO_EDGE = 0.044
+const LOGO_EDGE = 0.04
 
 /** Returns the length in pixels that band widths are fractions of. */
 function getFrameUnit({ width, height }: Size): number {

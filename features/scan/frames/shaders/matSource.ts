@@ -6,12 +6,16 @@ const TEXTURE_SOURCES: Record<MatBand['texture'], string> = {
 	paper: `
 float getTexture(float2 point) {
 	// The rotation hides the axes of the noise lattice.
-	return 0.03 * getDetailGain(500.0) * getNoise(float2x2(400.0, 300.0, -300.0, 400.0) * point);
+	return 0.036 * getDetailGain(900.0) * getNoise(float2x2(720.0, 540.0, -540.0, 720.0) * point);
 }`,
 	linen: `
 float getTexture(float2 point) {
-	float threads = getNoise(point * float2(45.0, 480.0)) + getNoise(point.yx * float2(45.0, 480.0));
-	return 0.12 * getDetailGain(480.0) * threads;
+	float2 frequency = float2(70.0, 800.0);
+	float threads = getNoise(point * frequency) + getNoise(point.yx * frequency);
+	// The regular weave would cause moire, so it fades out below 4 pixels a period.
+	float2 weave = abs(fract(point * 330.0) - 0.5) - 0.25;
+	float weaveGain = saturate(4.0 - 5300.0 * pixelSize);
+	return 0.1 * getDetailGain(800.0) * threads + weaveGain * weave.x * weave.y;
 }`
 }
 

@@ -7,23 +7,23 @@ import type { Finish } from '../frameBand'
 export const MATERIAL_SOURCES: Record<Finish['material'], string> = {
 	wood: `
 float3 shadeSurface(float2 point, float diffuse, float highlight, float recess) {
-	float figure = getNoise(point * float2(1.9, 17.0));
+	float figure = getSmoothNoise(point * float2(2.4, 19.0));
 	float streak = getNoise(float2(point.x * 5.0, point.y * 210.0 + figure * 5.0));
-	float pore = getNoise(float2(point.x * 60.0, point.y * 900.0 + figure * 20.0));
+	float pore = getNoise(float2(point.x * 75.0, point.y * 1500.0 + figure * 30.0));
 	// A growth ring darkens gradually and ends abruptly.
 	float phase = fract(point.y * 95.0 + figure * 4.5 + streak * 0.25 + pore * 0.14);
 	float ring = min(phase * phase * phase, 7.0 * (1.0 - phase)) - 0.2;
-	float grain = 0.32 + 0.32 * figure + 0.42 * ring * getDetailGain(190.0)
-		+ 0.3 * streak * getDetailGain(210.0) + (0.3 + 0.4 * ring) * pore * getDetailGain(900.0);
+	float grain = 0.32 + 0.32 * figure + 0.5 * ring * getDetailGain(260.0)
+		+ 0.36 * streak * getDetailGain(260.0) + (0.3 + 0.6 * ring) * pore * getDetailGain(1500.0);
 	float3 albedo = mix(color.rgb, darkColor.rgb, grain + 0.5 * recess);
 	return albedo * diffuse * (1.0 - 0.45 * recess) + 0.36 * gloss * highlight;
 }`,
 	metal: `
 float3 shadeSurface(float2 point, float diffuse, float highlight, float recess) {
-	float sheen = getNoise(float2(point.x * 3.2 + point.y * 4.0, seed));
+	float sheen = getSmoothNoise(float2(point.x * 4.5 + point.y * 4.0, seed));
 	float mottling = getNoise(point * float2(38.0, 75.0))
-		+ getNoise(point * float2(260.0, 700.0)) * getDetailGain(700.0);
-	float reflection = 1.25 * diffuse - 0.45 + 0.32 * sheen + 0.2 * (1.1 - gloss) * mottling;
+		+ getNoise(point * float2(700.0, 1100.0)) * getDetailGain(1100.0);
+	float reflection = 1.4 * diffuse - 0.6 + 0.36 * sheen + 0.2 * (1.1 - gloss) * mottling;
 	float3 metal = mix(darkColor.rgb, color.rgb, max(reflection, 0.0) * (1.0 - 0.95 * recess));
 	return mix(metal, 0.62 + 0.46 * color.rgb, highlight * (0.55 + 0.3 * gloss + 0.5 * sheen));
 }`,

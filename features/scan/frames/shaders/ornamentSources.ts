@@ -53,7 +53,7 @@ float3 getRelief(float2 point) {
 }`,
 	bamboo: `
 float3 getRelief(float2 point) {
-	float position = point.x + 2.5 * getNoise(float2(0.15 * point.x, seed));
+	float position = point.x + 2.5 * getSmoothNoise(float2(0.15 * point.x, seed));
 	float offset = mod(position + 0.3 * point.y * point.y, 6.0) - 3.0;
 	float swelling = 1.0 - smoothstep(0.0, 0.55, abs(offset));
 	float groove = 1.0 - smoothstep(0.015, 0.07, abs(offset));
