@@ -26,7 +26,14 @@ export type SceneName = (typeof SCENES)[number]
 type PromptAnswer = Exclude<PermissionStatus, 'undetermined'>
 
 /** The sheet's displacement from its rest position, in camera units, and the camera's pitch. */
-export type SheetPose = { offsetX: number; offsetY: number; rotationDeg: number; pitchDeg: number }
+export type SheetPose = {
+	offsetX: number
+	offsetY: number
+	rotationDeg: number
+	pitchDeg: number
+	/** Enlarges the sheet, as moving the phone closer does. The default is 1. */
+	scale?: number
+}
 
 export type FakeSettings = {
 	/** `slow` succeeds after `billingDelayMs`. `cancel`, `refuse` and `pending` affect `purchase`. */

@@ -9,6 +9,8 @@ export type ChosenFile = {
 	focalLength35mm?: number
 }
 
+export type EncodedImage = Size & { bytes: Uint8Array }
+
 /** A picture of the scene. Every picture has the same vertical field of view. */
 export type SceneView = { size: Size; torchOn: boolean }
 
@@ -17,14 +19,11 @@ export interface MediaBackend {
 	/** Shows the scene and fills its parent. */
 	Viewfinder: ComponentType<SceneView>
 	/** Returns a JPEG of `view`, rotated clockwise by `rotationDeg`, a multiple of 90. */
-	encodeScene(view: SceneView, rotationDeg: number): Promise<Size & { bytes: Uint8Array }>
+	encodeScene(view: SceneView, rotationDeg: number): Promise<EncodedImage>
 	/** Returns a short WebM clip of the scene. */
 	encodeVideo(withAudio: boolean): Promise<Uint8Array>
 	/** Resolves null if the user cancels. */
 	chooseFile(): Promise<ChosenFile | null>
 	/** `source` is a file's content or an asset's module ID. Rejects if it cannot be decoded. */
-	transcodeImage(
-		source: Uint8Array | number,
-		options: NormalizeOptions
-	): Promise<Size & { bytes: Uint8Array }>
+	transcodeImage(source: Uint8Array | number, options: NormalizeOptions): Promise<EncodedImage>
 }

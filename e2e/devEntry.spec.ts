@@ -1,5 +1,7 @@
+import { interpolatePoints } from '../core/geometry/point'
 import { BUNDLE_TIMEOUT_MS } from './support/baseConfig'
 import { expect, test } from './support/fixtures'
+import { decodePixels, getPixel } from './support/pixels'
 
 test.describe('phone bundles', () => {
 	// One build at a time leaves CPU time for the tests of other workers.
@@ -51,4 +53,23 @@ test('the dev panel of a wide window changes the settings', async ({ app, page }
 	await page.getByRole('complementary').getByLabel('Outcome').selectOption('unreachable')
 
 	expect(await app.getSettings()).toMatchObject({ billingOutcome: 'unreachable' })
+})
+
+test('a pitched frame shows the sheet at the reported corners', async ({ app, page }) => {
+	await app.open({ sheetPose: { offsetX: 20, offsetY: -10, rotationDeg: 8, pitchDeg: 30 } })
+	const corners = await app.getSheetCorners()
+
+	const bytes = await page.evaluate(async () => {
+		const { camera, fileStorage } = window.fakeServices
+		camera.startPreview()
+		return fileStorage.readBytes((await camera.captureFrame(1280)).uri)
+	})
+
+	const frame = await decodePixels(bytes)
+	const countPaperCorners = diagonalFraction =>
+		corners
+			.map((corner, index) => interpolatePoints(corner, corners[(index + 2) % 4], diagonalFraction))
+			.filter(point => getPixel(frame, point)[2] > 150).length
+	expect(countPaperCorners(0.003)).toBe(4)
+	expect(countPaperCorners(-0.003)).toBe(0)
 })

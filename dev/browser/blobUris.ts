@@ -1,4 +1,5 @@
 const urisByContent = new WeakMap<Uint8Array, string>()
+const uriFinalizer = new FinalizationRegistry<string>(uri => URL.revokeObjectURL(uri))
 
 export function createBlob(bytes: Uint8Array): Blob {
 	// Blob rejects only views of a SharedArrayBuffer, which nothing here creates.
@@ -7,7 +8,10 @@ export function createBlob(bytes: Uint8Array): Blob {
 
 /** Returns a URI that image and video elements can load, the same one for the same array. */
 export function getBlobUri(bytes: Uint8Array): string {
-	const uri = urisByContent.get(bytes) ?? URL.createObjectURL(createBlob(bytes))
+	const existingUri = urisByContent.get(bytes)
+	if (existingUri) return existingUri
+	const uri = URL.createObjectURL(createBlob(bytes))
+	uriFinalizer.register(bytes, uri)
 	urisByContent.set(bytes, uri)
 	return uri
 }

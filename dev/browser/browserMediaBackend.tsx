@@ -3,7 +3,7 @@ import { Asset } from 'expo-asset'
 import { toRadians } from '../../core/geometry/scalar'
 import { limitLongEdge, type Size } from '../../core/geometry/size'
 import type { FakeSettingsStore } from '../FakeSettingsStore'
-import type { MediaBackend } from '../mediaBackend'
+import type { EncodedImage, MediaBackend, SceneView } from '../mediaBackend'
 import { renderScene } from '../scene/renderScene'
 import { getRotatedSize } from '../scene/sceneGeometry'
 import { createBlob } from './blobUris'
@@ -29,12 +29,23 @@ async function fetchAsset(moduleId: number): Promise<Blob> {
 }
 
 export function createBrowserMediaBackend(settings: FakeSettingsStore): MediaBackend {
+	// The scan screen samples the same frame several times a second.
+	const picturesByView = new Map<string, Promise<EncodedImage>>()
+	settings.subscribe(() => picturesByView.clear())
+
+	async function encodePicture(view: SceneView, rotationDeg: number): Promise<EncodedImage> {
+		const picture = await renderScene(settings.getSnapshot(), view)
+		return encodeCanvas(rotateCanvas(picture, rotationDeg), 'jpg')
+	}
+
 	return {
 		Viewfinder: view => <SceneViewfinder settings={settings} {...view} />,
 		chooseFile,
-		async encodeScene(view, rotationDeg) {
-			const picture = await renderScene(settings.getSnapshot(), view)
-			return encodeCanvas(rotateCanvas(picture, rotationDeg), 'jpg')
+		encodeScene(view, rotationDeg) {
+			const viewKey = JSON.stringify([view, rotationDeg])
+			const picture = picturesByView.get(viewKey) ?? encodePicture(view, rotationDeg)
+			picturesByView.set(viewKey, picture)
+			return picture
 		},
 		async encodeVideo(withAudio) {
 			const view = { size: VIDEO_SIZE, torchOn: false }

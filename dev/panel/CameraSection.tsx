@@ -6,7 +6,7 @@ export function CameraSection({ settings }: { settings: FakeSettingsStore }) {
 	const bindSetting = useSettingBinder(settings)
 	const pose = bindSetting('sheetPose')
 	const bindPose = (name: keyof SheetPose) => ({
-		value: pose.value[name],
+		value: { scale: 1, ...pose.value }[name],
 		onChange: (value: number) => pose.onChange({ ...pose.value, [name]: value })
 	})
 
@@ -32,6 +32,7 @@ export function CameraSection({ settings }: { settings: FakeSettingsStore }) {
 			<Range label="Sheet x" limit={200} {...bindPose('offsetX')} />
 			<Range label="Sheet y" limit={200} {...bindPose('offsetY')} />
 			<Range label="Sheet rotation" limit={90} {...bindPose('rotationDeg')} />
+			<Select label="Sheet scale" options={[0.75, 1, 1.25, 1.5]} {...bindPose('scale')} />
 			<Range label="Camera pitch" limit={45} {...bindPose('pitchDeg')} />
 			<Select label="Photo long edge" options={[1600, 4000]} {...bindSetting('photoLongEdge')} />
 			<Select

@@ -30,8 +30,10 @@ const SHEET_REST_ROTATION_DEG = -1.5
 
 /** Maps the sheet, with its origin at its top left corner, to the desk. */
 export function getSheetToDeskMatrix(pose: SheetPose): Matrix3 {
+	const { scale = 1 } = pose
 	return composeMatrices([
 		createTranslation(-SHEET_SIZE.width / 2, -SHEET_SIZE.height / 2),
+		createScale(scale, scale),
 		createRotation(SHEET_REST_ROTATION_DEG + pose.rotationDeg),
 		createTranslation(SHEET_REST_CENTER.x + pose.offsetX, SHEET_REST_CENTER.y + pose.offsetY)
 	])
