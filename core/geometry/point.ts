@@ -5,6 +5,11 @@ export function getDistance(first: Point, second: Point): number {
 	return Math.hypot(second.x - first.x, second.y - first.y)
 }
 
+export function subtractPoints(end: Point, start: Point): Point {
+	'worklet'
+	return { x: end.x - start.x, y: end.y - start.y }
+}
+
 /** Returns the point at `fraction` of the way from `start` (0) to `end` (1). */
 export function interpolatePoints(start: Point, end: Point, fraction: number): Point {
 	'worklet'

@@ -11,11 +11,11 @@ import type { Point } from '../geometry/point'
 /** Every handler runs on the UI thread and needs the `'worklet'` directive. */
 export type TouchHandlers = {
 	/** The first finger landed at `point`. */
-	onStart: (point: Point) => void
+	onStart?: (point: Point) => void
 	/** `previous` and `current` list the same one or two fingers; see `computeTouchDelta`. */
-	onMove: (previous: Point[], current: Point[]) => void
+	onMove?: (previous: Point[], current: Point[]) => void
 	/** The last finger lifted, or the system cancelled the touches. */
-	onEnd: (wasCancelled: boolean) => void
+	onEnd?: (wasCancelled: boolean) => void
 }
 
 type Finger = Point & { id: number }
@@ -40,7 +40,7 @@ export function useTouchGesture({ onStart, onMove, onEnd }: TouchHandlers): Manu
 			.filter(finger => !event.changedTouches.some(touch => touch.id === finger.id))
 		fingers.set(remaining)
 		if (remaining.length > 0) return
-		onEnd(wasCancelled)
+		onEnd?.(wasCancelled)
 		manager.end()
 	}
 
@@ -52,7 +52,7 @@ export function useTouchGesture({ onStart, onMove, onEnd }: TouchHandlers): Manu
 			if (!isFirstTouch) return
 			manager.begin()
 			manager.activate()
-			onStart(landed[0])
+			onStart?.(landed[0])
 		})
 		.onTouchesMove(event => {
 			const previous = fingers.get()
@@ -62,7 +62,7 @@ export function useTouchGesture({ onStart, onMove, onEnd }: TouchHandlers): Manu
 				return { id, x, y }
 			})
 			fingers.set(current)
-			onMove(previous.slice(0, 2), current.slice(0, 2))
+			onMove?.(previous.slice(0, 2), current.slice(0, 2))
 		})
 		.onTouchesUp((event, manager) => removeFingers(event, manager, false))
 		.onTouchesCancelled((event, manager) => removeFingers(event, manager, true))

@@ -7,11 +7,14 @@ import { ToastCard } from './ToastCard'
 const SHORT_DURATION_MS = 3000
 const LONG_DURATION_MS = 6000
 
+export function dismissToast(title: string): void {
+	toast.dismiss(title)
+}
+
 export function showToast(notice: Notice): void {
-	// A repeated notice replaces its predecessor instead of stacking.
-	const id = notice.title
-	toast.custom(<ToastCard notice={notice} onDismiss={() => toast.dismiss(id)} />, {
-		id,
+	toast.custom(<ToastCard notice={notice} onDismiss={() => dismissToast(notice.title)} />, {
+		// A repeated notice replaces its predecessor instead of stacking.
+		id: notice.title,
 		duration: notice.detail || notice.action ? LONG_DURATION_MS : SHORT_DURATION_MS
 	})
 	// The toaster's live region is announced on Android only.

@@ -15,6 +15,7 @@ export const DRAWING_RANGES = {
 	horizonY: { min: 0, max: 1 }
 } satisfies Record<string, Range>
 
+export const LINE_COLOR_IDS = ['blue', 'red', 'green', 'magenta'] as const
 export const VALUE_MODES = ['original', 2, 3, 5, 7] as const
 
 function createRangeSchema({ min, max }: Range) {
@@ -43,7 +44,7 @@ const viewSettingsSchema = z.object({
 	simplify: createRangeSchema(DRAWING_RANGES.simplify).int(),
 	lineArt: z.boolean(),
 	lineThreshold: createRangeSchema(DRAWING_RANGES.lineThreshold).int(),
-	lineColor: z.enum(['blue', 'red', 'green', 'magenta', 'orange'])
+	lineColor: z.enum(LINE_COLOR_IDS)
 })
 
 const overlayStateSchema = z.object({
