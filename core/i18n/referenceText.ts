@@ -3,9 +3,21 @@ export const referenceText = {
 	source: 'Source',
 	tabs: { gallery: 'Gallery', file: 'Files', camera: 'Camera', builtin: 'Built-in' },
 	sources: {
-		gallery: { title: 'Trace one of your photos', message: 'Underdraw keeps its own copy on this phone.', action: 'Choose a photo' },
-		file: { title: 'Open an image file', message: 'JPEG, PNG, HEIC and WebP all work.', action: 'Browse files' },
-		camera: { title: 'Photograph your subject', message: 'Side light gives the clearest shapes.', action: 'Take a photo' }
+		gallery: {
+			title: 'Trace one of your photos',
+			message: 'Underdraw keeps its own copy on this phone.',
+			action: 'Choose a photo'
+		},
+		file: {
+			title: 'Open an image file',
+			message: 'JPEG, PNG, HEIC and WebP all work.',
+			action: 'Browse files'
+		},
+		camera: {
+			title: 'Photograph your subject',
+			message: 'Side light gives the clearest shapes.',
+			action: 'Take a photo'
+		}
 	},
 	category: 'Category',
 	allCategories: 'All',

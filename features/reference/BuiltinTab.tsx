@@ -11,7 +11,9 @@ import type { ReferencePickerModel } from './ReferencePickerModel'
 
 export function BuiltinTab({ model }: { model: ReferencePickerModel }) {
 	const [category, setCategory] = useState<BuiltinReference['category'] | null>(null)
-	const tiles = BUILTIN_REFERENCES.filter(builtin => category === null || builtin.category === category).map(builtin => ({
+	const tiles = BUILTIN_REFERENCES.filter(
+		builtin => category === null || builtin.category === category
+	).map(builtin => ({
 		id: builtin.id,
 		name: builtinText.names[builtin.id],
 		thumbnail: builtin.thumbnail,
@@ -28,9 +30,18 @@ export function BuiltinTab({ model }: { model: ReferencePickerModel }) {
 				style={styles.categories}
 				contentContainerStyle={styles.chips}
 			>
-				<Chip label={referenceText.allCategories} selected={category === null} onPress={() => setCategory(null)} />
+				<Chip
+					label={referenceText.allCategories}
+					selected={category === null}
+					onPress={() => setCategory(null)}
+				/>
 				{BUILTIN_CATEGORIES.map(id => (
-					<Chip key={id} label={builtinText.categories[id]} selected={category === id} onPress={() => setCategory(id)} />
+					<Chip
+						key={id}
+						label={builtinText.categories[id]}
+						selected={category === id}
+						onPress={() => setCategory(id)}
+					/>
 				))}
 			</ScrollView>
 			<ReferenceGrid key={category} tiles={tiles} />
@@ -40,5 +51,11 @@ export function BuiltinTab({ model }: { model: ReferencePickerModel }) {
 
 const styles = StyleSheet.create({
 	categories: { flexGrow: 0, flexShrink: 0 },
-	chips: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 4, justifyContent: 'center', gap: 8 }
+	chips: {
+		flexGrow: 1,
+		paddingHorizontal: SCREEN_MARGIN,
+		paddingVertical: 4,
+		justifyContent: 'center',
+		gap: 8
+	}
 })

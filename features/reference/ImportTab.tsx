@@ -9,11 +9,10 @@ import { referenceText } from '../../core/i18n/referenceText'
 import type { PickerSource } from '../../core/services/imagePicker'
 import { useServices } from '../../core/services/ServicesContext'
 import type { Reference } from '../../core/storage/schemas/reference'
-import { listRecentReferences } from '../../core/store/ReferenceStore'
 import { useStores } from '../../core/store/StoresContext'
 import { useSnapshot } from '../../core/store/useSnapshot'
 import { ReferenceGrid } from './ReferenceGrid'
-import type { ReferencePickerModel } from './ReferencePickerModel'
+import { listRecentReferences, type ReferencePickerModel } from './ReferencePickerModel'
 import { TILE_PADDING } from './ReferenceTile'
 
 const SOURCE_GRAPHICS = {

@@ -22,7 +22,10 @@ export function ReferenceGrid({ tiles, header }: Props) {
 					renderItem={({ item }) => <ReferenceTile tile={item} />}
 					maintainVisibleContentPosition={{ disabled: true }}
 					ListHeaderComponent={header}
-					contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN - TILE_PADDING, paddingBottom: insets.bottom + SCREEN_MARGIN }}
+					contentContainerStyle={{
+						paddingHorizontal: SCREEN_MARGIN - TILE_PADDING,
+						paddingBottom: insets.bottom + SCREEN_MARGIN
+					}}
 				/>
 			)}
 		</View>

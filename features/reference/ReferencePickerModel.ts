@@ -1,3 +1,5 @@
+import dayjs from 'dayjs'
+
 import type { ShowNotice } from '../../core/components/toast/notice'
 import { saveOrNotify } from '../../core/components/toast/saveOrNotify'
 import { commonText } from '../../core/i18n/commonText'
@@ -10,13 +12,24 @@ import type { Reference } from '../../core/storage/schemas/reference'
 import type { ReferenceStore } from '../../core/store/ReferenceStore'
 import { Store } from '../../core/store/Store'
 import type { BuiltinReference } from './builtinReferences'
-import { getBuiltinReferenceId, importBuiltinReference, importPickedReference } from './importReference'
+import {
+	getBuiltinReferenceId,
+	importBuiltinReference,
+	importPickedReference
+} from './importReference'
 
 type Dependencies = {
 	services: Pick<Services, 'fileStorage' | 'imageNormalizer' | 'imagePicker' | 'permissions'>
 	references: ReferenceStore
 	showNotice: ShowNotice
 	onChosen: (reference: Reference) => void
+}
+
+/** Returns the references that are listed as recent, last used first. */
+export function listRecentReferences(references: Iterable<Reference>): Reference[] {
+	return [...references]
+		.filter(reference => reference.lastUsedAt !== null)
+		.sort((first, second) => dayjs(second.lastUsedAt).diff(first.lastUsedAt))
 }
 
 export class ReferencePickerModel extends Store<{ isImporting: boolean }> {
@@ -32,7 +45,9 @@ export class ReferencePickerModel extends Store<{ isImporting: boolean }> {
 	}
 
 	chooseBuiltin(builtin: BuiltinReference): Promise<void> {
-		const existing = this.dependencies.references.findUsableReference(getBuiltinReferenceId(builtin))
+		const existing = this.dependencies.references.findUsableReference(
+			getBuiltinReferenceId(builtin)
+		)
 		if (existing) return this.chooseRecent(existing)
 		return this.runChoice(() => importBuiltinReference(this.dependencies, builtin))
 	}
@@ -79,7 +94,10 @@ export class ReferencePickerModel extends Store<{ isImporting: boolean }> {
 
 	private reportError(error: unknown): void {
 		const { services, showNotice } = this.dependencies
-		const settingsAction = { label: commonText.openSettings, onPress: () => services.permissions.openSystemSettings() }
+		const settingsAction = {
+			label: commonText.openSettings,
+			onPress: () => services.permissions.openSystemSettings()
+		}
 		showNotice({
 			kind: 'error',
 			title: referenceText.importFailed,

@@ -19,7 +19,11 @@ export type Tile = {
 	onRemove?: () => void
 }
 
-export function ReferenceTile({ tile: { id, name, thumbnail, onPress, onRemove } }: { tile: Tile }) {
+export function ReferenceTile({
+	tile: { id, name, thumbnail, onPress, onRemove }
+}: {
+	tile: Tile
+}) {
 	return (
 		<View style={styles.cell}>
 			<Touchable aria-label={name} onPress={onPress} style={styles.tile}>
@@ -29,7 +33,11 @@ export function ReferenceTile({ tile: { id, name, thumbnail, onPress, onRemove }
 				</AppText>
 			</Touchable>
 			{onRemove && (
-				<Touchable aria-label={referenceText.remove.label(name)} onPress={onRemove} style={styles.remove}>
+				<Touchable
+					aria-label={referenceText.remove.label(name)}
+					onPress={onRemove}
+					style={styles.remove}
+				>
 					<View style={styles.removeBadge}>
 						<Icon name="close" size={16} color="onAccent" />
 					</View>
@@ -43,7 +51,24 @@ const styles = StyleSheet.create({
 	cell: { padding: TILE_PADDING },
 	tile: { gap: 4 },
 	// Dark lines on a transparent image need a light background in both themes.
-	image: { aspectRatio: 1, borderRadius: RADIUS.card, backgroundColor: LIGHT_THEME.colors.surfaceMuted },
-	remove: { position: 'absolute', top: 2, right: 2, width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: 10 },
-	removeBadge: { flex: 1, borderRadius: RADIUS.round, backgroundColor: DARK_THEME.colors.scrim, alignItems: 'center', justifyContent: 'center' }
+	image: {
+		aspectRatio: 1,
+		borderRadius: RADIUS.card,
+		backgroundColor: LIGHT_THEME.colors.surfaceMuted
+	},
+	remove: {
+		position: 'absolute',
+		top: 2,
+		right: 2,
+		width: MIN_TOUCH_SIZE,
+		height: MIN_TOUCH_SIZE,
+		padding: 10
+	},
+	removeBadge: {
+		flex: 1,
+		borderRadius: RADIUS.round,
+		backgroundColor: DARK_THEME.colors.scrim,
+		alignItems: 'center',
+		justifyContent: 'center'
+	}
 })

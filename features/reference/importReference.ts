@@ -37,11 +37,15 @@ async function registerReference(
 ): Promise<Reference> {
 	const paths = [image.path]
 	try {
-		const thumbnail = await storeNormalizedImage(services, services.fileStorage.getUri(image.path), {
-			directory: references.fileDirectory,
-			maxLongEdge: THUMBNAIL_LONG_EDGE,
-			format: image.path.endsWith('.png') ? 'png' : 'jpg'
-		})
+		const thumbnail = await storeNormalizedImage(
+			services,
+			services.fileStorage.getUri(image.path),
+			{
+				directory: references.fileDirectory,
+				maxLongEdge: THUMBNAIL_LONG_EDGE,
+				format: image.path.endsWith('.png') ? 'png' : 'jpg'
+			}
+		)
 		paths.push(thumbnail.path)
 		const createdAt = new Date().toISOString()
 		const reference = {
@@ -61,10 +65,18 @@ async function registerReference(
 	}
 }
 
-export async function importPickedReference(target: ImportTarget, source: PickerSource, picked: PickedImage): Promise<Reference> {
+export async function importPickedReference(
+	target: ImportTarget,
+	source: PickerSource,
+	picked: PickedImage
+): Promise<Reference> {
 	const options = { directory: target.references.fileDirectory, maxLongEdge: REFERENCE_LONG_EDGE }
 	const image = await importImage(target.services, picked.uri, options)
-	return registerReference(target, image, { id: createId(), source, name: createReferenceName(picked.fileName) })
+	return registerReference(target, image, {
+		id: createId(),
+		source,
+		name: createReferenceName(picked.fileName)
+	})
 }
 
 export function getBuiltinReferenceId(builtin: BuiltinReference): string {
@@ -72,11 +84,18 @@ export function getBuiltinReferenceId(builtin: BuiltinReference): string {
 }
 
 /** Copies the bundled picture, so that a draft keeps it if a later release changes the library. */
-export async function importBuiltinReference(target: ImportTarget, builtin: BuiltinReference): Promise<Reference> {
+export async function importBuiltinReference(
+	target: ImportTarget,
+	builtin: BuiltinReference
+): Promise<Reference> {
 	const image = await storeNormalizedImage(target.services, builtin.image, {
 		directory: target.references.fileDirectory,
 		maxLongEdge: REFERENCE_LONG_EDGE,
 		format: 'png'
 	})
-	return registerReference(target, image, { id: getBuiltinReferenceId(builtin), source: 'builtin', name: builtinText.names[builtin.id] })
+	return registerReference(target, image, {
+		id: getBuiltinReferenceId(builtin),
+		source: 'builtin',
+		name: builtinText.names[builtin.id]
+	})
 }
