@@ -8,7 +8,8 @@ export const alignmentText = {
 	offer: 'Phone moved? Tap to realign',
 	advice: {
 		tooDark: 'It’s too dark. Add light or turn on the torch, then try again.',
-		tooFewFeatures: 'There’s too little to go on. Bring the edges of the sheet into view, or line up by hand.',
+		tooFewFeatures:
+			'There’s too little to go on. Bring the edges of the sheet into view, or line up by hand.',
 		noMatch: 'Move your hand away, check that it’s the same sheet, and line it up roughly first.',
 		noSheet: 'Move your hand away, add light, and keep all four corners of the sheet in view.',
 		noAnchor: 'There’s no saved view to compare with. Line up by hand, then lock again.',

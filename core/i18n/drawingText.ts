@@ -37,7 +37,13 @@ export const drawingText = {
 		unlock: 'Unlock'
 	},
 	panel: { show: 'Show tools', hide: 'Hide tools' },
-	tools: { adjust: 'Adjust', position: 'Position', values: 'Values', lines: 'Lines', guides: 'Guides' },
+	tools: {
+		adjust: 'Adjust',
+		position: 'Position',
+		values: 'Values',
+		lines: 'Lines',
+		guides: 'Guides'
+	},
 	opacity: 'Opacity',
 	brightness: 'Brightness',
 	pageAngle: 'Page angle',
@@ -90,7 +96,8 @@ export const drawingText = {
 	},
 	supportTip: {
 		title: 'Set up your phone',
-		message: 'Rest it on a stand, a tall glass or a stack of books, with the camera looking down at the paper.',
+		message:
+			'Rest it on a stand, a tall glass or a stack of books, with the camera looking down at the paper.',
 		heights: [
 			{ paper: 'A4 or Letter', height: 'About 35 cm up' },
 			{ paper: 'A3', height: 'About 50 cm up' }

@@ -19,7 +19,13 @@ export const resumeText = {
 	fineTuneMessage: 'Nudge until the lines meet.',
 	checkTitle: 'Ready to draw',
 	checkMessage: 'Auto-align can finish the job.',
-	nudge: { up: 'Nudge up', down: 'Nudge down', left: 'Nudge left', right: 'Nudge right', step: '1 px' },
+	nudge: {
+		up: 'Nudge up',
+		down: 'Nudge down',
+		left: 'Nudge left',
+		right: 'Nudge right',
+		step: '1 px'
+	},
 	offset: { x: 'X', y: 'Y', angle: 'Angle' },
 	rotateLeft: 'Rotate left',
 	rotateRight: 'Rotate right',

@@ -7,6 +7,7 @@ import { IconButton } from '../../core/components/IconButton'
 import { homeText } from '../../core/i18n/homeText'
 import { useAppNavigation } from '../../core/navigation/routes'
 import { CENTERED_COLUMN, HEADER_HEIGHT, SCREEN_MARGIN } from '../../core/theme/layout'
+import { QueueButton } from './QueueButton'
 
 export function HomeHeader() {
 	const navigation = useAppNavigation()
@@ -30,6 +31,7 @@ export function HomeHeader() {
 					{homeText.wordmark.end}
 				</AppText>
 			</AppText>
+			<QueueButton />
 			<IconButton
 				icon="cog-outline"
 				label={homeText.settings}

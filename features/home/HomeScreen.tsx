@@ -30,6 +30,7 @@ export function HomeScreen() {
 	const runWhenEntitled = useEntitlementGuard()
 	const [model] = useState(() => new HomeModel(stores, showToast))
 	const { rows, continuation, sheet } = useSnapshot(model)
+	const scan = useSnapshot(stores.scan).record
 
 	useFocusEffect(model.refreshContent)
 
@@ -41,6 +42,8 @@ export function HomeScreen() {
 	const continueDrawing = () =>
 		runWhenEntitled(() => navigation.navigate('Drawing', { kind: 'openDrawing' }))
 	const startScan = () => runWhenEntitled(() => navigation.navigate('ScanCapture'))
+	const continueScan = () =>
+		runWhenEntitled(() => navigation.navigate(scan?.warpedUri ? 'ScanFinish' : 'CornerAdjust'))
 
 	const cards = (
 		<View style={[styles.column, styles.cards]}>
@@ -53,6 +56,14 @@ export function HomeScreen() {
 					thumbnailPath={continuation.thumbnailPath}
 					icon="arrow-right"
 					onPress={continueDrawing}
+				/>
+			)}
+			{scan?.outputUri === null && (
+				<ActionCard
+					{...homeText.continueScan}
+					thumbnailPath={scan.thumbnailUri}
+					icon="arrow-right"
+					onPress={continueScan}
 				/>
 			)}
 			{rows.length > 0 && (

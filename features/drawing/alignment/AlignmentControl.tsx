@@ -34,7 +34,12 @@ export function AlignmentControl({ kind, fill, onPress }: Props) {
 	const { isRenewing } = useSnapshot(recovery)
 	const isCameraReady = useCameraStatus().status === 'ready'
 	const { action, succeeded } = alignmentText[kind]
-	const statusLabels = { idle: action, working: alignmentText.working, succeeded, declined: alignmentText.declined }
+	const statusLabels = {
+		idle: action,
+		working: alignmentText.working,
+		succeeded,
+		declined: alignmentText.declined
+	}
 
 	useEffect(() => {
 		if (status === 'idle' || status === 'working') return
@@ -59,7 +64,12 @@ export function AlignmentControl({ kind, fill, onPress }: Props) {
 				<AppText variant="captionStrong">{statusLabels[status]}</AppText>
 			</Touchable>
 			{undoable && status !== 'working' && (
-				<IconButton icon="undo" label={alignmentText.undo} onPress={() => alignment.undoAlignment()} style={styles.undo} />
+				<IconButton
+					icon="undo"
+					label={alignmentText.undo}
+					onPress={() => alignment.undoAlignment()}
+					style={styles.undo}
+				/>
 			)}
 		</View>
 	)
@@ -67,6 +77,13 @@ export function AlignmentControl({ kind, fill, onPress }: Props) {
 
 const styles = StyleSheet.create({
 	control: { borderRadius: RADIUS.round, flexDirection: 'row' },
-	action: { minHeight: MIN_TOUCH_SIZE, paddingLeft: 12, paddingRight: 16, flexDirection: 'row', alignItems: 'center', gap: 6 },
+	action: {
+		minHeight: MIN_TOUCH_SIZE,
+		paddingLeft: 12,
+		paddingRight: 16,
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: 6
+	},
 	undo: { marginLeft: -8 }
 })

@@ -5,7 +5,12 @@ import { Store } from '../../../core/store/Store'
 import { describeCaptureError } from '../photo/describeCaptureError'
 import type { AnchorCamera } from '../recovery/AnchorCamera'
 import type { DrawingDocument } from '../session/DrawingDocument'
-import { searchPagePlacement, searchSavedPlacement, type SearchInput, type SearchResult } from './placementSearch'
+import {
+	searchPagePlacement,
+	searchSavedPlacement,
+	type SearchInput,
+	type SearchResult
+} from './placementSearch'
 
 export type AlignmentKind = 'fitToPage' | 'realign' | 'autoAlign'
 
@@ -53,7 +58,8 @@ export class AlignmentModel extends Store<Snapshot> {
 
 	/** Only offers: a locked overlay never moves without a tap. */
 	offerRealignment(): void {
-		if (this.dependencies.drawing.getSnapshot().overlay.locked) this.updateSnapshot({ isRealignmentOffered: true })
+		if (this.dependencies.drawing.getSnapshot().overlay.locked)
+			this.updateSnapshot({ isRealignmentOffered: true })
 	}
 
 	dismissResult(): void {
@@ -64,7 +70,12 @@ export class AlignmentModel extends Store<Snapshot> {
 		if (this.getSnapshot().status === 'working') return false
 		this.updateSnapshot({ status: 'working', isRealignmentOffered: false })
 		const advice = await this.applySearch(search).catch(describeCaptureError)
-		if (advice) this.dependencies.showNotice({ kind: 'info', title: alignmentText[kind].failed, detail: advice })
+		if (advice)
+			this.dependencies.showNotice({
+				kind: 'info',
+				title: alignmentText[kind].failed,
+				detail: advice
+			})
 		this.updateSnapshot({ status: advice ? 'declined' : 'succeeded' })
 		return !advice
 	}
@@ -89,6 +100,7 @@ export class AlignmentModel extends Store<Snapshot> {
 		const { drawing } = this.dependencies
 		const { undoable, isRealignmentOffered } = this.getSnapshot()
 		if (undoable && !drawing.isUnmovedSince(undoable.after)) this.updateSnapshot({ undoable: null })
-		if (isRealignmentOffered && !drawing.getSnapshot().overlay.locked) this.updateSnapshot({ isRealignmentOffered: false })
+		if (isRealignmentOffered && !drawing.getSnapshot().overlay.locked)
+			this.updateSnapshot({ isRealignmentOffered: false })
 	}
 }

@@ -13,14 +13,21 @@ const PAGE_FILL_FRACTION = 0.9
 
 /** Returns `placement` after the sheet moved by `homography`, which is in camera coordinates. */
 export function followSheet(placement: Placement, homography: Matrix3): Placement {
-	return { ...placement, pageHomography: multiplyMatrices(homography, placement.pageHomography ?? IDENTITY_MATRIX) }
+	return {
+		...placement,
+		pageHomography: multiplyMatrices(homography, placement.pageHomography ?? IDENTITY_MATRIX)
+	}
 }
 
 /**
  * Centers the reference, undistorted, on the sheet whose corners in camera coordinates are
  * `sheet`. It keeps the flip and the nearest quarter turn. Returns null for a degenerate `sheet`.
  */
-export function fitToSheet(placement: Placement, referenceSize: Size, sheet: Quad): Placement | null {
+export function fitToSheet(
+	placement: Placement,
+	referenceSize: Size,
+	sheet: Quad
+): Placement | null {
 	const aspectRatio = estimateAspectRatio(sheet, CAMERA_SIZE, null)
 	const height = Math.sqrt(getSignedArea(sheet) / aspectRatio)
 	const width = height * aspectRatio
@@ -31,7 +38,9 @@ export function fitToSheet(placement: Placement, referenceSize: Size, sheet: Qua
 	const quarterTurnCount = Math.round(placement.rotationDeg / 90)
 	const available = quarterTurnCount % 2 === 0 ? page : { width: height, height: width }
 	const unitSize = getUnitScaleSize(referenceSize)
-	const scale = PAGE_FILL_FRACTION * Math.min(available.width / unitSize.width, available.height / unitSize.height)
+	const scale =
+		PAGE_FILL_FRACTION *
+		Math.min(available.width / unitSize.width, available.height / unitSize.height)
 	return {
 		...CAMERA_CENTER,
 		rotationDeg: normalizeAngle(quarterTurnCount * 90),

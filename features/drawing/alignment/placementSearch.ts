@@ -23,7 +23,8 @@ export type SearchInput = {
 	anchor: Anchor
 }
 
-export type SearchResult = { placement: Placement } | { declineReason: keyof typeof alignmentText.advice }
+export type SearchResult =
+	{ placement: Placement } | { declineReason: keyof typeof alignmentText.advice }
 
 async function processAnchorPhoto<Result>(
 	{ fileStorage }: SearchInput['services'],
@@ -35,9 +36,18 @@ async function processAnchorPhoto<Result>(
 }
 
 /** Finds the placement that lays the reference on the sheet in view. */
-export async function searchPagePlacement({ services, referenceSize, placement, anchor }: SearchInput): Promise<SearchResult> {
-	const corners = await processAnchorPhoto(services, anchor, image => detectSheet(services.imageRenderer, image, 'final'))
-	const fitted = corners && fitToSheet(placement, referenceSize, scaleQuad(corners, CAMERA_SIZE.width, CAMERA_SIZE.height))
+export async function searchPagePlacement({
+	services,
+	referenceSize,
+	placement,
+	anchor
+}: SearchInput): Promise<SearchResult> {
+	const corners = await processAnchorPhoto(services, anchor, image =>
+		detectSheet(services.imageRenderer, image, 'final')
+	)
+	const fitted =
+		corners &&
+		fitToSheet(placement, referenceSize, scaleQuad(corners, CAMERA_SIZE.width, CAMERA_SIZE.height))
 	return fitted ? { placement: fitted } : { declineReason: 'noSheet' }
 }
 

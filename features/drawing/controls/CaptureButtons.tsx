@@ -31,11 +31,22 @@ export function CaptureButtons() {
 		<>
 			{/* In these two states the main button does not take photos. */}
 			{(locked || isRecording) && (
-				<ToolButton icon="camera-outline" label={drawingText.rail.photo} busy={isTakingPhoto} disabled={!isCameraReady} onPress={takePhoto} />
+				<ToolButton
+					icon="camera-outline"
+					label={drawingText.rail.photo}
+					busy={isTakingPhoto}
+					disabled={!isCameraReady}
+					onPress={takePhoto}
+				/>
 			)}
 			{!isRecording && (
 				<>
-					<ToolButton icon="video-outline" label={drawingText.rail.record} disabled={!isCameraReady} onPress={startRecording} />
+					<ToolButton
+						icon="video-outline"
+						label={drawingText.rail.record}
+						disabled={!isCameraReady}
+						onPress={startRecording}
+					/>
 					<ToolButton
 						role="switch"
 						aria-checked={!videoMuted}
@@ -43,7 +54,9 @@ export function CaptureButtons() {
 						icon={videoMuted ? 'microphone-off' : 'microphone-outline'}
 						label={videoMuted ? drawingText.rail.muted : drawingText.rail.sound}
 						color={videoMuted ? 'warning' : 'text'}
-						onPress={() => saveOrNotify(() => settings.updateSettings({ videoMuted: !videoMuted }), showToast)}
+						onPress={() =>
+							saveOrNotify(() => settings.updateSettings({ videoMuted: !videoMuted }), showToast)
+						}
 					/>
 				</>
 			)}

@@ -28,7 +28,8 @@ export function DrawingStatus() {
 	const isRendering = useSnapshot(session.overlayImage).status === 'rendering'
 	const summary = summarizeView(drawing)
 
-	if (startedAtMs !== null) return <RecordingStatus startedAtMs={startedAtMs} withAudio={withAudio} />
+	if (startedAtMs !== null)
+		return <RecordingStatus startedAtMs={startedAtMs} withAudio={withAudio} />
 	if (isRealignmentOffered) {
 		return (
 			<Touchable hitSlop={4} onPress={() => session.alignment.realignOverlay()}>
@@ -40,7 +41,8 @@ export function DrawingStatus() {
 	if (view.isZooming) return <StatusPill icon="magnify-plus-outline" text={text.zoom} />
 	if (view.isEditingKeyPoints) return <StatusPill icon="gesture-tap" text={text.keyPoints} />
 	if (view.isOverlayHidden) return <StatusPill icon="eye-off-outline" text={text.hidden} />
-	if (drawing.overlay.locked) return <StatusPill icon="lock" iconColor="onAccent" fill="accent" text={text.locked} />
+	if (drawing.overlay.locked)
+		return <StatusPill icon="lock" iconColor="onAccent" fill="accent" text={text.locked} />
 	if (summary) return <StatusPill icon="circle-half-full" text={summary} />
 	return <StatusPill icon="arrow-all" text={text.place} />
 }

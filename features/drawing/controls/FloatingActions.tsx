@@ -31,5 +31,12 @@ export function FloatingActions() {
 }
 
 const styles = StyleSheet.create({
-	row: { ...CENTERED_COLUMN, paddingHorizontal: 12, paddingBottom: 8, flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'box-none' }
+	row: {
+		...CENTERED_COLUMN,
+		paddingHorizontal: 12,
+		paddingBottom: 8,
+		flexDirection: 'row',
+		justifyContent: 'space-between',
+		pointerEvents: 'box-none'
+	}
 })

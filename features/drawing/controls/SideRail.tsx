@@ -17,7 +17,11 @@ export function SideRail() {
 	const isDrawing = useSnapshot(resume).step === 'finished' && !isEditingKeyPoints
 
 	return (
-		<ScrollView bounces={false} style={[styles.rail, { backgroundColor: colors.panel }]} contentContainerStyle={styles.buttons}>
+		<ScrollView
+			bounces={false}
+			style={[styles.rail, { backgroundColor: colors.panel }]}
+			contentContainerStyle={styles.buttons}
+		>
 			<ZoomButtons />
 			{isDrawing && !locked && (
 				<ToolButton

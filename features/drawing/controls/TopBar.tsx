@@ -17,7 +17,12 @@ export function TopBar() {
 	const isResuming = useSnapshot(resume).step !== 'finished'
 	return (
 		<View style={[styles.bar, { marginTop: insets.top }]}>
-			<IconButton icon="close" fill="panel" label={drawingText.close} onPress={() => exit.requestExit('closeButton')} />
+			<IconButton
+				icon="close"
+				fill="panel"
+				label={drawingText.close}
+				onPress={() => exit.requestExit('closeButton')}
+			/>
 			<View style={styles.status}>{isResuming ? <ResumeSteps /> : <DrawingStatus />}</View>
 			<TorchButton torchOn={torchOn} onChange={isOn => view.updateState({ torchOn: isOn })} />
 		</View>
@@ -25,6 +30,13 @@ export function TopBar() {
 }
 
 const styles = StyleSheet.create({
-	bar: { height: HEADER_HEIGHT, paddingHorizontal: 12, flexDirection: 'row', alignItems: 'center', gap: 6, pointerEvents: 'box-none' },
+	bar: {
+		height: HEADER_HEIGHT,
+		paddingHorizontal: 12,
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: 6,
+		pointerEvents: 'box-none'
+	},
 	status: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' }
 })

@@ -30,7 +30,12 @@ export function ZoomButtons() {
 				onPress={() => view.updateState({ isZooming: !isZooming })}
 			/>
 			{isMagnified && (
-				<ToolButton icon="magnify-close" label={commonText.reset} aria-label={drawingText.rail.resetZoom} onPress={resetZoom} />
+				<ToolButton
+					icon="magnify-close"
+					label={commonText.reset}
+					aria-label={drawingText.rail.resetZoom}
+					onPress={resetZoom}
+				/>
 			)}
 		</>
 	)

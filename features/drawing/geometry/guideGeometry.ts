@@ -27,7 +27,8 @@ function listGridSegments(columnCount: number, referenceSize: Size): Segment[] {
 	for (let column = 0; column <= columnCount; column++) {
 		segments.push(createSegment(column / columnCount, 0, column / columnCount, 1))
 	}
-	for (let y = 0; y < 1 - ROUNDING_TOLERANCE; y += rowHeight) segments.push(createSegment(0, y, 1, y))
+	for (let y = 0; y < 1 - ROUNDING_TOLERANCE; y += rowHeight)
+		segments.push(createSegment(0, y, 1, y))
 	return segments
 }
 
@@ -47,11 +48,18 @@ function listPerspectiveSegments({ x, y }: Point): Segment[] {
 
 export function listGuideSegments(guides: Guides, referenceSize: Size): Segment[] {
 	'worklet'
-	const horizon = createSegment(-HORIZON_OVERHANG, guides.horizonY, 1 + HORIZON_OVERHANG, guides.horizonY)
+	const horizon = createSegment(
+		-HORIZON_OVERHANG,
+		guides.horizonY,
+		1 + HORIZON_OVERHANG,
+		guides.horizonY
+	)
 	return [
 		...(guides.gridOn ? listGridSegments(guides.gridCells, referenceSize) : []),
 		...(guides.horizonOn ? [horizon] : []),
-		...(guides.perspectiveOn ? guides.vanishingPoints.flatMap(point => listPerspectiveSegments(point)) : [])
+		...(guides.perspectiveOn
+			? guides.vanishingPoints.flatMap(point => listPerspectiveSegments(point))
+			: [])
 	]
 }
 
@@ -71,14 +79,18 @@ export function isVanishingPointHandle(guides: Guides, handleIndex: number): boo
 
 export function moveGuideHandle(guides: Guides, handleIndex: number, position: Point): Guides {
 	'worklet'
-	if (!isVanishingPointHandle(guides, handleIndex)) return { ...guides, horizonY: clampValue(position.y, 0, 1) }
-	const vanishingPoints = guides.vanishingPoints.map((point, index) => (index === handleIndex ? position : point))
+	if (!isVanishingPointHandle(guides, handleIndex))
+		return { ...guides, horizonY: clampValue(position.y, 0, 1) }
+	const vanishingPoints = guides.vanishingPoints.map((point, index) =>
+		index === handleIndex ? position : point
+	)
 	return { ...guides, vanishingPoints }
 }
 
 /** Toggles the perspective guide if it has `pointCount` points; otherwise puts new ones on the horizon. */
 export function togglePerspective(guides: Guides, pointCount: 1 | 2): Guides {
-	if (guides.vanishingPoints.length === pointCount) return { ...guides, perspectiveOn: !guides.perspectiveOn }
+	if (guides.vanishingPoints.length === pointCount)
+		return { ...guides, perspectiveOn: !guides.perspectiveOn }
 	const vanishingPoints = INITIAL_VANISHING_XS[pointCount].map(x => ({ x, y: guides.horizonY }))
 	return { ...guides, perspectiveOn: true, vanishingPoints }
 }

@@ -1,4 +1,9 @@
-import { CAMERA_CENTER, CAMERA_SIZE, DEFAULT_FOCAL_LENGTH_35MM, getFocalLengthPx } from '../../../core/geometry/cameraSpace'
+import {
+	CAMERA_CENTER,
+	CAMERA_SIZE,
+	DEFAULT_FOCAL_LENGTH_35MM,
+	getFocalLengthPx
+} from '../../../core/geometry/cameraSpace'
 import {
 	composeMatrices,
 	createRotation,

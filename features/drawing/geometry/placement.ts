@@ -21,14 +21,26 @@ export const DEFAULT_PLACEMENT: Placement = {
  * Returns the changes that keep the reference under fingers that moved from `previous` to
  * `current`, both in camera coordinates. The motion happens within the page plane.
  */
-export function followFingers(placement: Placement, previous: Point[], current: Point[]): Partial<Placement> {
+export function followFingers(
+	placement: Placement,
+	previous: Point[],
+	current: Point[]
+): Partial<Placement> {
 	'worklet'
 	const pageMatrix = createPageMatrix(placement)
 	const delta = computeTouchDelta(
 		previous.map(point => unprojectPoint(pageMatrix, point)),
 		current.map(point => unprojectPoint(pageMatrix, point))
 	)
-	const scale = clampValue(placement.scale * delta.scale, DRAWING_RANGES.scale.min, DRAWING_RANGES.scale.max)
+	const scale = clampValue(
+		placement.scale * delta.scale,
+		DRAWING_RANGES.scale.min,
+		DRAWING_RANGES.scale.max
+	)
 	const center = applyTouchDelta({ ...delta, scale: scale / placement.scale }, placement)
-	return { ...center, scale, rotationDeg: normalizeAngle(placement.rotationDeg + delta.rotationDeg) }
+	return {
+		...center,
+		scale,
+		rotationDeg: normalizeAngle(placement.rotationDeg + delta.rotationDeg)
+	}
 }

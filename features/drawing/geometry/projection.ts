@@ -1,4 +1,10 @@
-import { getProjectionW, invertMatrix, MIN_PROJECTION_W, projectPoint, type Matrix3 } from '../../../core/geometry/matrix'
+import {
+	getProjectionW,
+	invertMatrix,
+	MIN_PROJECTION_W,
+	projectPoint,
+	type Matrix3
+} from '../../../core/geometry/matrix'
 import { interpolatePoints, type Point } from '../../../core/geometry/point'
 
 export type Segment = [Point, Point]

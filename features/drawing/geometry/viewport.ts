@@ -27,11 +27,19 @@ export function createViewportMatrix({ x, y, scale }: Viewport): Matrix3 {
 
 export function toCameraPoint(viewport: Viewport, screenPoint: Point): Point {
 	'worklet'
-	return { x: (screenPoint.x - viewport.x) / viewport.scale, y: (screenPoint.y - viewport.y) / viewport.scale }
+	return {
+		x: (screenPoint.x - viewport.x) / viewport.scale,
+		y: (screenPoint.y - viewport.y) / viewport.scale
+	}
 }
 
 /** Centers content that is shorter than the stage, and keeps longer content covering it. */
-function clampOffset(offset: number, contentLength: number, stageLength: number, maxOverscroll: number): number {
+function clampOffset(
+	offset: number,
+	contentLength: number,
+	stageLength: number,
+	maxOverscroll: number
+): number {
 	'worklet'
 	const excess = contentLength - stageLength
 	if (excess <= 0) return -excess / 2
@@ -40,13 +48,21 @@ function clampOffset(offset: number, contentLength: number, stageLength: number,
 }
 
 /** Pans and zooms about fingers that moved from `previous` to `current`, in screen coordinates. */
-export function zoomViewport(viewport: Viewport, stageSize: Size, previous: Point[], current: Point[]): Viewport {
+export function zoomViewport(
+	viewport: Viewport,
+	stageSize: Size,
+	previous: Point[],
+	current: Point[]
+): Viewport {
 	'worklet'
 	const baseScale = getBaseViewport(stageSize).scale
 	const wholeViewScale = Math.min(baseScale, stageSize.width / CAMERA_SIZE.width)
 	const delta = computeTouchDelta(previous, current)
 	const scale = clampValue(viewport.scale * delta.scale, wholeViewScale, baseScale * MAX_ZOOM)
-	const origin = applyTouchDelta({ ...delta, scale: scale / viewport.scale, rotationDeg: 0 }, viewport)
+	const origin = applyTouchDelta(
+		{ ...delta, scale: scale / viewport.scale, rotationDeg: 0 },
+		viewport
+	)
 	return {
 		x: clampOffset(origin.x, CAMERA_SIZE.width * scale, stageSize.width, 0),
 		y: clampOffset(origin.y, CAMERA_SIZE.height * scale, stageSize.height, MAX_VERTICAL_OVERSCROLL),

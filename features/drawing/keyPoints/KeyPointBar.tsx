@@ -27,7 +27,12 @@ export function KeyPointBar() {
 	return (
 		<View style={[styles.container, { paddingBottom: Math.max(insets.bottom, SCREEN_MARGIN) }]}>
 			<View style={[styles.bar, { backgroundColor: colors.panel }]}>
-				<ToolButton icon="undo" label={commonText.undo} disabled={undoStack.length === 0} onPress={() => editor.undoEdit()} />
+				<ToolButton
+					icon="undo"
+					label={commonText.undo}
+					disabled={undoStack.length === 0}
+					onPress={() => editor.undoEdit()}
+				/>
 				<ToolButton
 					icon="trash-can-outline"
 					color="danger"
@@ -48,6 +53,12 @@ export function KeyPointBar() {
 
 const styles = StyleSheet.create({
 	container: { ...CENTERED_COLUMN, paddingHorizontal: SCREEN_MARGIN, pointerEvents: 'box-none' },
-	bar: { padding: 10, borderRadius: RADIUS.sheet, flexDirection: 'row', alignItems: 'center', gap: 6 },
+	bar: {
+		padding: 10,
+		borderRadius: RADIUS.sheet,
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: 6
+	},
 	summary: { flex: 1, minHeight: 32, borderLeftWidth: 1, justifyContent: 'center' }
 })

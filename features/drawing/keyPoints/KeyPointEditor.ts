@@ -34,13 +34,19 @@ export class KeyPointEditor extends Store<Snapshot> {
 	}
 
 	movePoint(id: string, { x, y }: Point): void {
-		this.applyEdit(this.getPoints().map(point => (point.id === id ? { ...point, x, y } : point)), id)
+		this.applyEdit(
+			this.getPoints().map(point => (point.id === id ? { ...point, x, y } : point)),
+			id
+		)
 	}
 
 	deleteSelectedPoint(): void {
 		const { selectedId } = this.getSnapshot()
 		if (selectedId === null) return
-		this.applyEdit(this.getPoints().filter(point => point.id !== selectedId), null)
+		this.applyEdit(
+			this.getPoints().filter(point => point.id !== selectedId),
+			null
+		)
 	}
 
 	undoEdit(): void {

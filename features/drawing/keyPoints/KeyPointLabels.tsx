@@ -19,7 +19,12 @@ export function KeyPointLabels() {
 	const live = useLiveValues()
 
 	return keyPoints.map((point, index) => (
-		<ProjectedMarker key={point.id} points={live.keyPoints} index={index} label={drawingText.keyPoints.label(index + 1)}>
+		<ProjectedMarker
+			key={point.id}
+			points={live.keyPoints}
+			index={index}
+			label={drawingText.keyPoints.label(index + 1)}
+		>
 			{point.id === selectedId && <View style={styles.ring} />}
 			<View style={[styles.number, point.id === selectedId && styles.selectedNumber]}>
 				<AppText variant="tool" maxFontSizeMultiplier={1}>

@@ -35,11 +35,16 @@ export function useKeyPointTouches(): TouchHandlers {
 			const state = touch.get()
 			if (!state) return
 			const { start, target } = state
-			const isDrag = state.isDrag || current.length > 1 || getDistance(start, current[0]) > MAX_TAP_DISTANCE
+			const isDrag =
+				state.isDrag || current.length > 1 || getDistance(start, current[0]) > MAX_TAP_DISTANCE
 			touch.set({ start, target, isDrag })
 			if (!isDrag || !target) return
 
-			const { x, y } = offsetProjectedPoint(screenMatrix.get(), target, subtractPoints(current[0], start))
+			const { x, y } = offsetProjectedPoint(
+				screenMatrix.get(),
+				target,
+				subtractPoints(current[0], start)
+			)
 			const moved = { ...target, x: clampValue(x, 0, 1), y: clampValue(y, 0, 1) }
 			keyPoints.set(keyPoints.get().map(point => (point.id === target.id ? moved : point)))
 		},

@@ -35,9 +35,25 @@ export function ActionRow({ marginTop }: { marginTop: number }) {
 	}
 
 	return (
-		<View style={[styles.row, { height: actionRowHeight, marginTop, paddingBottom: bottomPadding, backgroundColor: colors.panel }]}>
+		<View
+			style={[
+				styles.row,
+				{
+					height: actionRowHeight,
+					marginTop,
+					paddingBottom: bottomPadding,
+					backgroundColor: colors.panel
+				}
+			]}
+		>
 			<CaptionedAction caption={drawingText.actions.keyPoints}>
-				<IconButton icon="vector-polyline" fill="surfaceMuted" label={drawingText.actions.keyPoints} hitSlop={12} onPress={openKeyPoints} />
+				<IconButton
+					icon="vector-polyline"
+					fill="surfaceMuted"
+					label={drawingText.actions.keyPoints}
+					hitSlop={12}
+					onPress={openKeyPoints}
+				/>
 			</CaptionedAction>
 			<PhotoAction />
 			<CaptionedAction caption={lockLabel}>

@@ -20,8 +20,20 @@ export function GuidesTool() {
 	return (
 		<>
 			<ControlRow style={styles.toggles}>
-				<Chip role="switch" label={text.grid} selected={guides.gridOn} onPress={() => drawing.updateGuides({ gridOn: !guides.gridOn })} style={styles.toggle} />
-				<Chip role="switch" label={text.horizon} selected={guides.horizonOn} onPress={() => drawing.updateGuides({ horizonOn: !guides.horizonOn })} style={styles.toggle} />
+				<Chip
+					role="switch"
+					label={text.grid}
+					selected={guides.gridOn}
+					onPress={() => drawing.updateGuides({ gridOn: !guides.gridOn })}
+					style={styles.toggle}
+				/>
+				<Chip
+					role="switch"
+					label={text.horizon}
+					selected={guides.horizonOn}
+					onPress={() => drawing.updateGuides({ horizonOn: !guides.horizonOn })}
+					style={styles.toggle}
+				/>
 				{VANISHING_POINT_COUNTS.map(pointCount => (
 					<Chip
 						key={pointCount}

@@ -28,7 +28,15 @@ type Props = {
 	onCommit: (value: number) => void
 }
 
-export function LabeledSlider({ label, value, range, formatValue = String, disabled, onPreview, onCommit }: Props) {
+export function LabeledSlider({
+	label,
+	value,
+	range,
+	formatValue = String,
+	disabled,
+	onPreview,
+	onCommit
+}: Props) {
 	const { colors } = useAppTheme()
 	const [previewValue, setPreviewValue] = useState<number | null>(null)
 	const displayedValue = previewValue ?? value

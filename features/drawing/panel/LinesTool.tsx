@@ -17,10 +17,19 @@ export function LinesTool() {
 	return (
 		<>
 			<ControlRow style={styles.row}>
-				<AppText variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
+				<AppText
+					variant="captionStrong"
+					numberOfLines={1}
+					adjustsFontSizeToFit
+					style={styles.label}
+				>
 					{drawingText.lineArt}
 				</AppText>
-				<Toggle label={drawingText.lineArt} value={overlay.lineArt} onChange={lineArt => drawing.updateViewSettings({ lineArt })} />
+				<Toggle
+					label={drawingText.lineArt}
+					value={overlay.lineArt}
+					onChange={lineArt => drawing.updateViewSettings({ lineArt })}
+				/>
 				<View role="radiogroup" aria-label={drawingText.lineColor} style={styles.swatches}>
 					{LINE_COLOR_IDS.map(lineColor => (
 						<Touchable

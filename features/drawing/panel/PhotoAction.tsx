@@ -34,18 +34,42 @@ export function PhotoAction() {
 
 	function getAppearance() {
 		if (phase !== 'idle') {
-			return { caption: stop, label: stopRecording, icon: 'stop', color: 'danger', busy: phase !== 'recording' } as const
+			return {
+				caption: stop,
+				label: stopRecording,
+				icon: 'stop',
+				color: 'danger',
+				busy: phase !== 'recording'
+			} as const
 		}
 		if (locked) {
-			return { caption: savePoint, label: savePoint, icon: 'bookmark-plus', color: 'accent', busy: isSaving } as const
+			return {
+				caption: savePoint,
+				label: savePoint,
+				icon: 'bookmark-plus',
+				color: 'accent',
+				busy: isSaving
+			} as const
 		}
-		return { caption: photoHint, label: takePhoto, icon: 'camera', color: 'text', busy: isTakingPhoto } as const
+		return {
+			caption: photoHint,
+			label: takePhoto,
+			icon: 'camera',
+			color: 'text',
+			busy: isTakingPhoto
+		} as const
 	}
 
 	const { caption, ...appearance } = getAppearance()
 	return (
 		<CaptionedAction caption={caption}>
-			<ShutterButton {...appearance} size={shutterSize} disabled={!isCameraReady} onPress={handlePress} onLongPress={handleLongPress} />
+			<ShutterButton
+				{...appearance}
+				size={shutterSize}
+				disabled={!isCameraReady}
+				onPress={handlePress}
+				onLongPress={handleLongPress}
+			/>
 		</CaptionedAction>
 	)
 }

@@ -41,7 +41,12 @@ export function PositionTool() {
 					label={drawingText.rotate}
 					onPress={() => snapPlacement({ rotationDeg: normalizeAngle(overlay.rotationDeg + 90) })}
 				/>
-				<Button variant="neutral" compact label={commonText.reset} onPress={() => snapPlacement(DEFAULT_PLACEMENT)} />
+				<Button
+					variant="neutral"
+					compact
+					label={commonText.reset}
+					onPress={() => snapPlacement(DEFAULT_PLACEMENT)}
+				/>
 			</ControlRow>
 			<LabeledSlider
 				label={drawingText.pageAngle}

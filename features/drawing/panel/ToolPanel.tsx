@@ -20,7 +20,10 @@ export function ToolPanel() {
 	const { view } = useDrawingSession()
 	const { isPanelExpanded } = useSnapshot(view)
 	const { actionRowHeight, collapsedSheetHeight, expandedSheetHeight } = usePanelLayout()
-	const snapPoints = useMemo(() => [collapsedSheetHeight, expandedSheetHeight], [collapsedSheetHeight, expandedSheetHeight])
+	const snapPoints = useMemo(
+		() => [collapsedSheetHeight, expandedSheetHeight],
+		[collapsedSheetHeight, expandedSheetHeight]
+	)
 	const index = isPanelExpanded ? EXPANDED_INDEX : COLLAPSED_INDEX
 	const sheetRef = useRef<BottomSheet>(null)
 

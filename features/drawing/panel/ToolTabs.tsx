@@ -39,7 +39,10 @@ export function ToolTabs() {
 			<View style={[styles.controls, { height: controlsHeight }]}>
 				{TOOLS.map(({ id, Controls }) => id === tool && <Controls key={id} />)}
 			</View>
-			<View role="tablist" style={[styles.tabs, { height: tabsHeight, borderColor: colors.border }]}>
+			<View
+				role="tablist"
+				style={[styles.tabs, { height: tabsHeight, borderColor: colors.border }]}
+			>
 				{TOOLS.map(({ id, icon }) => (
 					<ToolButton
 						key={id}
@@ -60,6 +63,10 @@ export function ToolTabs() {
 
 const styles = StyleSheet.create({
 	controls: { paddingHorizontal: SCREEN_MARGIN, justifyContent: 'space-around' },
-	tabs: { paddingHorizontal: SCREEN_MARGIN, borderBottomWidth: StyleSheet.hairlineWidth, flexDirection: 'row' },
+	tabs: {
+		paddingHorizontal: SCREEN_MARGIN,
+		borderBottomWidth: StyleSheet.hairlineWidth,
+		flexDirection: 'row'
+	},
 	tab: { flex: 1, minHeight: MIN_TOUCH_SIZE, maxHeight: 52 }
 })

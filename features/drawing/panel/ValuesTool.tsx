@@ -4,7 +4,10 @@ import { DRAWING_RANGES, VALUE_MODES } from '../../../core/storage/schemas/drawi
 import { LabeledSlider } from './LabeledSlider'
 import { useOverlayEditing } from './useOverlayEditing'
 
-const VALUE_OPTIONS = VALUE_MODES.map(value => ({ value, label: value === 'original' ? drawingText.original : String(value) }))
+const VALUE_OPTIONS = VALUE_MODES.map(value => ({
+	value,
+	label: value === 'original' ? drawingText.original : String(value)
+}))
 
 export function ValuesTool() {
 	const { drawing, overlay } = useOverlayEditing()

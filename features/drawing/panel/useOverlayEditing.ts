@@ -8,6 +8,7 @@ export function useOverlayEditing() {
 	const { drawing } = useDrawingSession()
 	const { overlay } = useSnapshot(drawing)
 	const live = useLiveValues()
-	const previewChanges = (changes: Partial<OverlayState>) => live.overlay.set({ ...overlay, ...changes })
+	const previewChanges = (changes: Partial<OverlayState>) =>
+		live.overlay.set({ ...overlay, ...changes })
 	return { drawing, overlay, previewChanges }
 }

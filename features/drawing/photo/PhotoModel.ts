@@ -46,7 +46,11 @@ export class PhotoModel extends Store<{ isTakingPhoto: boolean }> {
 			showNotice({ ...notice, detail: [notice.detail, ...hints].join(' ').trim() || undefined })
 		} catch (error) {
 			this.updateSnapshot({ isTakingPhoto: false })
-			showNotice({ kind: 'error', title: drawingText.photo.failed, detail: describeCaptureError(error) })
+			showNotice({
+				kind: 'error',
+				title: drawingText.photo.failed,
+				detail: describeCaptureError(error)
+			})
 		}
 	}
 
@@ -56,7 +60,11 @@ export class PhotoModel extends Store<{ isTakingPhoto: boolean }> {
 		try {
 			const frameBytes = await services.fileStorage.readBytes(frame.uri)
 			const source = hasOverlay ? overlayImage.getSnapshot().source : null
-			return await composePhoto(services.imageRenderer, frameBytes, { drawing: drawing.getSnapshot(), referenceSize, source })
+			return await composePhoto(services.imageRenderer, frameBytes, {
+				drawing: drawing.getSnapshot(),
+				referenceSize,
+				source
+			})
 		} finally {
 			services.fileStorage.deleteTemporaryFile(frame.uri)
 		}

@@ -46,7 +46,11 @@ export class RecoveryModel extends Store<{ isRenewing: boolean; isSaving: boolea
 			if (anchor) return this.writeDraft(anchor)
 			showNotice({ kind: 'info', title: drawingText.recovery.lockFirst })
 		} catch (error) {
-			showNotice({ kind: 'error', title: drawingText.recovery.failed, detail: describeCaptureError(error) })
+			showNotice({
+				kind: 'error',
+				title: drawingText.recovery.failed,
+				detail: describeCaptureError(error)
+			})
 		} finally {
 			this.updateSnapshot({ isSaving: false })
 		}
@@ -54,7 +58,10 @@ export class RecoveryModel extends Store<{ isRenewing: boolean; isSaving: boolea
 	}
 
 	hasRecentPoint(): boolean {
-		return Date.now() - this.savedAtMs < RECENT_POINT_DURATION_MS && !this.dependencies.drawings.hasUnsavedPlacement()
+		return (
+			Date.now() - this.savedAtMs < RECENT_POINT_DURATION_MS &&
+			!this.dependencies.drawings.hasUnsavedPlacement()
+		)
 	}
 
 	/** Returns null if the overlay was unlocked or moved while the camera was working. */

@@ -46,6 +46,7 @@ export class TiltMonitor extends Store<{ tilt: Tilt | null }> {
 
 	private publishTilt(tilt: Tilt): void {
 		const previous = this.getSnapshot().tilt
-		if (previous?.pitchDeg !== tilt.pitchDeg || previous.rollDeg !== tilt.rollDeg) this.updateSnapshot({ tilt })
+		if (previous?.pitchDeg !== tilt.pitchDeg || previous.rollDeg !== tilt.rollDeg)
+			this.updateSnapshot({ tilt })
 	}
 }

@@ -46,8 +46,19 @@ export function AlignStep() {
 						onPress={() => session.view.updateState({ isAnchorShown: !isAnchorShown })}
 						style={[styles.savedView, isShortWindow && styles.narrowSavedView]}
 					>
-						<Image source={{ uri: anchorUri }} accessibilityLabel="" style={StyleSheet.absoluteFill} />
-						<AppText variant="tool" centered style={[styles.caption, { backgroundColor: isAnchorShown ? colors.accent : colors.surfaceMuted }]}>
+						<Image
+							source={{ uri: anchorUri }}
+							accessibilityLabel=""
+							style={StyleSheet.absoluteFill}
+						/>
+						<AppText
+							variant="tool"
+							centered
+							style={[
+								styles.caption,
+								{ backgroundColor: isAnchorShown ? colors.accent : colors.surfaceMuted }
+							]}
+						>
 							{resumeText.savedView}
 						</AppText>
 					</Touchable>
@@ -56,15 +67,32 @@ export function AlignStep() {
 					</View>
 				</View>
 			)}
-			<Button icon="check" label={resumeText.aligned} compact={isShortWindow} onPress={confirmAlignment} />
+			<Button
+				icon="check"
+				label={resumeText.aligned}
+				compact={isShortWindow}
+				onPress={confirmAlignment}
+			/>
 		</>
 	)
 }
 
 const styles = StyleSheet.create({
 	aids: { minHeight: 80, flexDirection: 'row', gap: 8 },
-	savedView: { width: 80, borderRadius: RADIUS.button, overflow: 'hidden', justifyContent: 'flex-end' },
+	savedView: {
+		width: 80,
+		borderRadius: RADIUS.button,
+		overflow: 'hidden',
+		justifyContent: 'flex-end'
+	},
 	narrowSavedView: { width: 68 },
 	caption: { paddingVertical: 4 },
-	level: { flex: 1, padding: 10, borderRadius: RADIUS.card, flexDirection: 'row', alignItems: 'center', gap: 12 }
+	level: {
+		flex: 1,
+		padding: 10,
+		borderRadius: RADIUS.card,
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: 12
+	}
 })

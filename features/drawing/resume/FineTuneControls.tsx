@@ -22,7 +22,10 @@ export function FineTuneControls() {
 	const readouts = [
 		{ label: resumeText.offset.x, value: `${formatSigned(offset.x)} px` },
 		{ label: resumeText.offset.y, value: `${formatSigned(offset.y)} px` },
-		{ label: resumeText.offset.angle, value: `${formatSigned(offset.rotation * ROTATION_STEP_DEG, 1)}°` }
+		{
+			label: resumeText.offset.angle,
+			value: `${formatSigned(offset.rotation * ROTATION_STEP_DEG, 1)}°`
+		}
 	]
 
 	function getNudgeProps(axis: NudgeAxis, direction: NudgeDirection) {
@@ -40,11 +43,19 @@ export function FineTuneControls() {
 			<View style={[styles.pad, { backgroundColor: colors.surfaceMuted }]}>
 				<IconButton icon="chevron-up" label={resumeText.nudge.up} {...getNudgeProps('y', -1)} />
 				<View style={styles.row}>
-					<IconButton icon="chevron-left" label={resumeText.nudge.left} {...getNudgeProps('x', -1)} />
+					<IconButton
+						icon="chevron-left"
+						label={resumeText.nudge.left}
+						{...getNudgeProps('x', -1)}
+					/>
 					<View style={[styles.padCenter, { backgroundColor: colors.background }]}>
 						<AppText variant="tool">{resumeText.nudge.step}</AppText>
 					</View>
-					<IconButton icon="chevron-right" label={resumeText.nudge.right} {...getNudgeProps('x', 1)} />
+					<IconButton
+						icon="chevron-right"
+						label={resumeText.nudge.right}
+						{...getNudgeProps('x', 1)}
+					/>
 				</View>
 				<IconButton icon="chevron-down" label={resumeText.nudge.down} {...getNudgeProps('y', 1)} />
 			</View>
@@ -62,8 +73,20 @@ export function FineTuneControls() {
 					))}
 				</View>
 				<View style={styles.rotation}>
-					<ToolButton icon="rotate-left" fill="surfaceMuted" label={resumeText.rotateLeft} style={styles.cell} {...getNudgeProps('rotation', -1)} />
-					<ToolButton icon="rotate-right" fill="surfaceMuted" label={resumeText.rotateRight} style={styles.cell} {...getNudgeProps('rotation', 1)} />
+					<ToolButton
+						icon="rotate-left"
+						fill="surfaceMuted"
+						label={resumeText.rotateLeft}
+						style={styles.cell}
+						{...getNudgeProps('rotation', -1)}
+					/>
+					<ToolButton
+						icon="rotate-right"
+						fill="surfaceMuted"
+						label={resumeText.rotateRight}
+						style={styles.cell}
+						{...getNudgeProps('rotation', 1)}
+					/>
 				</View>
 			</View>
 		</View>
@@ -74,7 +97,12 @@ const styles = StyleSheet.create({
 	controls: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 	pad: { borderRadius: RADIUS.round, alignItems: 'center' },
 	row: { flexDirection: 'row' },
-	padCenter: { width: MIN_TOUCH_SIZE, borderRadius: RADIUS.round, alignItems: 'center', justifyContent: 'center' },
+	padCenter: {
+		width: MIN_TOUCH_SIZE,
+		borderRadius: RADIUS.round,
+		alignItems: 'center',
+		justifyContent: 'center'
+	},
 	details: { flex: 1, gap: 16 },
 	rotation: { height: 60, flexDirection: 'row', gap: 6 },
 	cell: { flex: 1, paddingHorizontal: 0 }

@@ -35,10 +35,21 @@ export function RefineStep() {
 						</AppText>
 					)}
 				</View>
-				{isAnchorComparable && <AlignmentControl kind="autoAlign" fill="accentMuted" onPress={() => session.runAutoAlign()} />}
+				{isAnchorComparable && (
+					<AlignmentControl
+						kind="autoAlign"
+						fill="accentMuted"
+						onPress={() => session.runAutoAlign()}
+					/>
+				)}
 			</View>
 			{canFineTune && <FineTuneControls />}
-			<Button label={resumeText.start} compact={isShortWindow} disabled={isAligning} onPress={startDrawing} />
+			<Button
+				label={resumeText.start}
+				compact={isShortWindow}
+				disabled={isAligning}
+				onPress={startDrawing}
+			/>
 		</>
 	)
 }

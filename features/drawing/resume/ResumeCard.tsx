@@ -13,7 +13,12 @@ export function ResumeCard() {
 	const insets = useSafeAreaInsets()
 	const { step } = useSnapshot(useDrawingSession().resume)
 	return (
-		<View style={[styles.card, { backgroundColor: colors.panel, paddingBottom: Math.max(insets.bottom, 12) }]}>
+		<View
+			style={[
+				styles.card,
+				{ backgroundColor: colors.panel, paddingBottom: Math.max(insets.bottom, 12) }
+			]}
+		>
 			{step === 'align' ? <AlignStep /> : <RefineStep />}
 		</View>
 	)

@@ -17,11 +17,17 @@ export function ResumeSteps() {
 	const { resume } = useDrawingSession()
 	const isAligned = useSnapshot(resume).step === 'refine'
 	const { canFineTune } = useResumeOptions()
-	if (!canFineTune) return <StatusPill icon="vector-arrange-above" text={drawingText.status.align} />
+	if (!canFineTune)
+		return <StatusPill icon="vector-arrange-above" text={drawingText.status.align} />
 
 	return (
 		<View role="tablist" style={styles.steps}>
-			<Touchable role="tab" aria-selected={!isAligned} onPress={() => resume.setStep('align')} style={styles.target}>
+			<Touchable
+				role="tab"
+				aria-selected={!isAligned}
+				onPress={() => resume.setStep('align')}
+				style={styles.target}
+			>
 				<View style={[styles.step, !isAligned && styles.currentStep]}>
 					{isAligned && <Icon name="check-circle" size={16} color="success" />}
 					<AppText variant="captionStrong">{resumeText.steps.align}</AppText>
@@ -37,8 +43,21 @@ export function ResumeSteps() {
 }
 
 const styles = StyleSheet.create({
-	steps: { width: '100%', maxWidth: 240, borderRadius: RADIUS.round, backgroundColor: DARK_THEME.colors.panel, flexDirection: 'row' },
+	steps: {
+		width: '100%',
+		maxWidth: 240,
+		borderRadius: RADIUS.round,
+		backgroundColor: DARK_THEME.colors.panel,
+		flexDirection: 'row'
+	},
 	target: { flexGrow: 1, height: MIN_TOUCH_SIZE, padding: 4 },
-	step: { flex: 1, borderRadius: RADIUS.round, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },
+	step: {
+		flex: 1,
+		borderRadius: RADIUS.round,
+		flexDirection: 'row',
+		alignItems: 'center',
+		justifyContent: 'center',
+		gap: 4
+	},
 	currentStep: { backgroundColor: DARK_THEME.colors.accent }
 })

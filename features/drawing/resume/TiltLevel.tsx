@@ -35,10 +35,27 @@ export function TiltLevel({ size }: { size: number }) {
 		<>
 			<Svg width={size} height={size} viewBox="-50 -50 100 100">
 				<Circle r={50} fill={colors.background} />
-				<Circle r={44} fill="none" stroke={colors.track} strokeWidth={5} strokeDasharray="1.5 10.02" />
+				<Circle
+					r={44}
+					fill="none"
+					stroke={colors.track}
+					strokeWidth={5}
+					strokeDasharray="1.5 10.02"
+				/>
 				<Circle r={14} fill="none" stroke={colors.success} strokeWidth={2.5} />
-				<Line x2={bubble.x} y2={bubble.y} stroke={colors.text} strokeWidth={2.5} strokeLinecap="round" />
-				<Circle cx={bubble.x} cy={bubble.y} r={9} fill={isMatched ? colors.success : colors.warning} />
+				<Line
+					x2={bubble.x}
+					y2={bubble.y}
+					stroke={colors.text}
+					strokeWidth={2.5}
+					strokeLinecap="round"
+				/>
+				<Circle
+					cx={bubble.x}
+					cy={bubble.y}
+					r={9}
+					fill={isMatched ? colors.success : colors.warning}
+				/>
 			</Svg>
 			<View style={styles.text}>
 				{isMatched ? (
@@ -53,7 +70,9 @@ export function TiltLevel({ size }: { size: number }) {
 						</AppText>
 					</AppText>
 				)}
-				<AppText variant="captionStrong" style={styles.instruction}>{resumeText.tilt[instruction]}</AppText>
+				<AppText variant="captionStrong" style={styles.instruction}>
+					{resumeText.tilt[instruction]}
+				</AppText>
 			</View>
 		</>
 	)

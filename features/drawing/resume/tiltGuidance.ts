@@ -19,5 +19,9 @@ export function computeTiltGuidance(current: Tilt, saved: Tilt): TiltGuidance {
 		rollDeg: current.rollDeg - saved.rollDeg
 	}
 	const errorDeg = Math.hypot(error.pitchDeg, error.rollDeg)
-	return { error, errorDeg, instruction: errorDeg <= MATCH_TOLERANCE_DEG ? 'matched' : chooseInstruction(error) }
+	return {
+		error,
+		errorDeg,
+		instruction: errorDeg <= MATCH_TOLERANCE_DEG ? 'matched' : chooseInstruction(error)
+	}
 }

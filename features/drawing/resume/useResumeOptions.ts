@@ -8,9 +8,14 @@ export function useResumeOptions() {
 	const { fileStorage } = useServices()
 	const { resume, tilt } = useDrawingSession()
 	const { anchor } = resume.saved
-	const hasTiltReading = useSyncExternalStore(tilt.subscribe, () => tilt.getSnapshot().tilt !== null)
+	const hasTiltReading = useSyncExternalStore(
+		tilt.subscribe,
+		() => tilt.getSnapshot().tilt !== null
+	)
 	const [anchorUri] = useState(() =>
-		anchor && fileStorage.hasFile(anchor.anchorPhotoUri) ? fileStorage.getUri(anchor.anchorPhotoUri) : null
+		anchor && fileStorage.hasFile(anchor.anchorPhotoUri)
+			? fileStorage.getUri(anchor.anchorPhotoUri)
+			: null
 	)
 	return {
 		anchorUri,

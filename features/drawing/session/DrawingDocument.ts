@@ -15,8 +15,16 @@ import type { DrawingStore } from '../../../core/store/DrawingStore'
 import { Store } from '../../../core/store/Store'
 
 /** Returns `draft` with the view settings, guides and key points of `drawing`. */
-export function mergeEditsIntoDraft(draft: Draft, { overlay, guides, keyPoints }: OpenDrawing): Draft {
-	return { ...draft, overlay: { ...overlay, ...pickPlacement(draft.overlay), locked: true }, guides, keyPoints }
+export function mergeEditsIntoDraft(
+	draft: Draft,
+	{ overlay, guides, keyPoints }: OpenDrawing
+): Draft {
+	return {
+		...draft,
+		overlay: { ...overlay, ...pickPlacement(draft.overlay), locked: true },
+		guides,
+		keyPoints
+	}
 }
 
 /** The drawing on screen. After `startAutosave`, every change is written to the open drawing. */
@@ -40,12 +48,16 @@ export class DrawingDocument extends Store<OpenDrawing> {
 	updatePlacement(changes: Partial<Placement>): void {
 		const { overlay } = this.getSnapshot()
 		const placement = { ...overlay, ...changes }
-		if (!overlay.locked && !isSamePlacement(placement, overlay)) this.replacePlacement(placement, null)
+		if (!overlay.locked && !isSamePlacement(placement, overlay))
+			this.replacePlacement(placement, null)
 	}
 
 	/** Sets `placement` together with the `anchor` that was measured for it, even while locked. */
 	replacePlacement(placement: Placement, anchor: Anchor | null): void {
-		this.applyChanges({ overlay: { ...this.getSnapshot().overlay, ...pickPlacement(placement) }, anchor })
+		this.applyChanges({
+			overlay: { ...this.getSnapshot().overlay, ...pickPlacement(placement) },
+			anchor
+		})
 	}
 
 	setLocked(locked: boolean): void {
@@ -76,7 +88,12 @@ export class DrawingDocument extends Store<OpenDrawing> {
 		const drawing = this.getSnapshot()
 		const draft = this.drawings.findDraft(drawing.id)
 		if (!draft) return
-		this.runAutosave(() => this.drawings.saveDraft({ ...mergeEditsIntoDraft(draft, drawing), updatedAt: drawing.updatedAt }))
+		this.runAutosave(() =>
+			this.drawings.saveDraft({
+				...mergeEditsIntoDraft(draft, drawing),
+				updatedAt: drawing.updatedAt
+			})
+		)
 	}
 
 	private applyChanges(changes: Partial<OpenDrawing>): void {

@@ -19,7 +19,12 @@ import { findInitialDrawing } from './initialDrawing'
 import { OverlayImageModel } from './OverlayImageModel'
 import { ViewStateModel } from './ViewStateModel'
 
-type Environment = { services: Services; stores: Stores; showNotice: ShowNotice; openQueue: () => void }
+type Environment = {
+	services: Services
+	stores: Stores
+	showNotice: ShowNotice
+	openQueue: () => void
+}
 
 /** The models of one visit to the drawing screen, and the actions that span several of them. */
 export class DrawingSession {
@@ -37,7 +42,12 @@ export class DrawingSession {
 	readonly exit: ExitModel
 	private readonly anchorCamera: AnchorCamera
 
-	constructor(environment: Environment, initial: OpenDrawing, reference: Reference, isResuming: boolean) {
+	constructor(
+		environment: Environment,
+		initial: OpenDrawing,
+		reference: Reference,
+		isResuming: boolean
+	) {
 		const { services, stores, showNotice } = environment
 		const { drawings } = stores
 		const referenceSize = { width: reference.width, height: reference.height }
@@ -55,15 +65,33 @@ export class DrawingSession {
 		this.keyPoints = new KeyPointEditor(drawing)
 		this.recovery = new RecoveryModel({ drawing, drawings, anchorCamera, showNotice })
 		this.resume = new ResumeModel(drawing, isResuming)
-		this.alignment = new AlignmentModel({ services, drawing, anchorCamera, referenceSize, showNotice })
-		this.photo = new PhotoModel({ ...environment, drawing, view: this.view, overlayImage, referenceSize })
+		this.alignment = new AlignmentModel({
+			services,
+			drawing,
+			anchorCamera,
+			referenceSize,
+			showNotice
+		})
+		this.photo = new PhotoModel({
+			...environment,
+			drawing,
+			view: this.view,
+			overlayImage,
+			referenceSize
+		})
 		this.recorder = new RecorderModel(environment)
-		this.exit = new ExitModel({ drawing, drawings, recovery: this.recovery, recorder: this.recorder })
+		this.exit = new ExitModel({
+			drawing,
+			drawings,
+			recovery: this.recovery,
+			recorder: this.recorder
+		})
 	}
 
 	/** Starts the session's side effects. Returns the function that ends them. */
 	startSession(): () => void {
-		const renderOverlay = () => void this.overlayImage.renderSource(this.drawing.getSnapshot().overlay)
+		const renderOverlay = () =>
+			void this.overlayImage.renderSource(this.drawing.getSnapshot().overlay)
 		const unsubscribeFromDrawing = this.drawing.subscribe(renderOverlay)
 		const stopMonitoringTilt = this.tilt.startMonitoring(() => this.alignment.offerRealignment())
 		renderOverlay()
@@ -107,8 +135,14 @@ export class DrawingSession {
 }
 
 /** Returns null if the drawing or its reference no longer exists. */
-export function createDrawingSession(environment: Environment, source: DrawingSource): DrawingSession | null {
+export function createDrawingSession(
+	environment: Environment,
+	source: DrawingSource
+): DrawingSession | null {
 	const drawing = findInitialDrawing(environment.stores, source)
-	const reference = drawing && environment.stores.references.findUsableReference(drawing.overlay.referenceId)
-	return reference ? new DrawingSession(environment, drawing, reference, source.kind !== 'reference') : null
+	const reference =
+		drawing && environment.stores.references.findUsableReference(drawing.overlay.referenceId)
+	return reference
+		? new DrawingSession(environment, drawing, reference, source.kind !== 'reference')
+		: null
 }

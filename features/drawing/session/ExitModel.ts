@@ -47,7 +47,8 @@ export class ExitModel extends Store<Snapshot> {
 		// On iOS, unmounting the camera discards a recording that has not finished.
 		await recorder.stopRecording('left')
 		// A draft that holds the same placement makes "Continue drawing" redundant.
-		if (!drawings.hasUnsavedPlacement() && drawings.getSnapshot().openDrawing) drawings.deleteOpenDrawing()
+		if (!drawings.hasUnsavedPlacement() && drawings.getSnapshot().openDrawing)
+			drawings.deleteOpenDrawing()
 		this.updateSnapshot({ isClosed: true })
 	}
 }

@@ -39,7 +39,10 @@ export class OverlayImageModel extends Store<Snapshot> {
 			this.referenceImage ??= loadImage(fileStorage, fileStorage.getUri(this.reference.localUri))
 			const [referenceImage] = await Promise.all([this.referenceImage, waitForRender()])
 			if (request !== this.latestRequest) return
-			this.replaceSource({ image: renderOverlaySource(imageRenderer, referenceImage, request), lineArt })
+			this.replaceSource({
+				image: renderOverlaySource(imageRenderer, referenceImage, request),
+				lineArt
+			})
 		} catch {
 			this.updateSnapshot({ status: 'failed' })
 		}

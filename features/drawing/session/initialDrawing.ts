@@ -36,7 +36,10 @@ function createDrawing(reference: Reference): OpenDrawing {
 }
 
 /** Returns the drawing that `source` names, or null if its record does not exist. */
-export function findInitialDrawing({ drawings, references }: Stores, source: DrawingSource): OpenDrawing | null {
+export function findInitialDrawing(
+	{ drawings, references }: Stores,
+	source: DrawingSource
+): OpenDrawing | null {
 	switch (source.kind) {
 		case 'reference': {
 			const reference = references.findUsableReference(source.referenceId)

@@ -31,5 +31,11 @@ export function CameraLayer() {
 }
 
 const styles = StyleSheet.create({
-	camera: { position: 'absolute', top: 0, left: 0, transformOrigin: 'top left', pointerEvents: 'none' }
+	camera: {
+		position: 'absolute',
+		top: 0,
+		left: 0,
+		transformOrigin: 'top left',
+		pointerEvents: 'none'
+	}
 })

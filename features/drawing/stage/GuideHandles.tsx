@@ -18,7 +18,9 @@ export function GuideHandles() {
 
 	return listGuideHandles(guides).map((_, index) => {
 		const isVanishingPoint = isVanishingPointHandle(guides, index)
-		const label = isVanishingPoint ? drawingText.guides.vanishingPoint(index + 1) : drawingText.guides.horizonHandle
+		const label = isVanishingPoint
+			? drawingText.guides.vanishingPoint(index + 1)
+			: drawingText.guides.horizonHandle
 		return (
 			<ProjectedMarker key={label} points={handles} index={index} label={label}>
 				<View style={styles.handle}>

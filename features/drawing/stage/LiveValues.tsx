@@ -1,5 +1,10 @@
 import { createContext, useEffect, useMemo, type ReactNode } from 'react'
-import { useDerivedValue, useSharedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated'
+import {
+	useDerivedValue,
+	useSharedValue,
+	type DerivedValue,
+	type SharedValue
+} from 'react-native-reanimated'
 
 import { multiplyMatrices, type Matrix3 } from '../../../core/geometry/matrix'
 import type { Size } from '../../../core/geometry/size'
@@ -33,7 +38,13 @@ function useSharedCopy<Value>(value: Value): SharedValue<Value> {
 	return sharedValue
 }
 
-export function LiveValuesProvider({ stageSize, children }: { stageSize: Size; children: ReactNode }) {
+export function LiveValuesProvider({
+	stageSize,
+	children
+}: {
+	stageSize: Size
+	children: ReactNode
+}) {
 	const { drawing, referenceSize } = useDrawingSession()
 	const snapshot = useSnapshot(drawing)
 	const overlay = useSharedCopy(snapshot.overlay)
@@ -41,7 +52,10 @@ export function LiveValuesProvider({ stageSize, children }: { stageSize: Size; c
 	const keyPoints = useSharedCopy(snapshot.keyPoints)
 	const viewport = useSharedCopy(useMemo(() => getBaseViewport(stageSize), [stageSize]))
 	const screenMatrix = useDerivedValue(() =>
-		multiplyMatrices(createViewportMatrix(viewport.get()), createOverlayMatrix(overlay.get(), referenceSize))
+		multiplyMatrices(
+			createViewportMatrix(viewport.get()),
+			createOverlayMatrix(overlay.get(), referenceSize)
+		)
 	)
 	const values = useMemo(
 		() => ({ stageSize, overlay, guides, keyPoints, viewport, screenMatrix }),

@@ -17,11 +17,21 @@ export function OverlayCanvas() {
 	const { stageSize, overlay, guides, keyPoints, screenMatrix } = useLiveValues()
 	const lineArt = source?.lineArt ?? false
 	const uniforms = useDerivedValue(() => createSceneUniforms(overlay.get(), lineArt))
-	const guideLines = useDerivedValue(() => listGuideLines(screenMatrix.get(), guides.get(), referenceSize))
-	const crosshairLines = useDerivedValue(() => listCrosshairLines(screenMatrix.get(), keyPoints.get()))
+	const guideLines = useDerivedValue(() =>
+		listGuideLines(screenMatrix.get(), guides.get(), referenceSize)
+	)
+	const crosshairLines = useDerivedValue(() =>
+		listCrosshairLines(screenMatrix.get(), keyPoints.get())
+	)
 
 	return (
-		<View accessible role="img" aria-label={drawingText.stage} aria-busy={status === 'rendering'} style={styles.layer}>
+		<View
+			accessible
+			role="img"
+			aria-label={drawingText.stage}
+			aria-busy={status === 'rendering'}
+			style={styles.layer}
+		>
 			<Canvas colorSpace="srgb" style={stageSize}>
 				<OverlayScene
 					image={source && !isOverlayHidden ? source.image : null}

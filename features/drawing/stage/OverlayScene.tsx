@@ -1,4 +1,14 @@
-import { FilterMode, Group, ImageShader, MipmapMode, Points, Rect, Shader, type SkImage, type Uniforms } from '@shopify/react-native-skia'
+import {
+	FilterMode,
+	Group,
+	ImageShader,
+	MipmapMode,
+	Points,
+	Rect,
+	Shader,
+	type SkImage,
+	type Uniforms
+} from '@shopify/react-native-skia'
 import type { DerivedValue } from 'react-native-reanimated'
 
 import { createScale, type Matrix3 } from '../../../core/geometry/matrix'
@@ -28,7 +38,14 @@ function OutlinedLines({ points, strokes }: LinesProps) {
 	// Offscreen, native Skia throws on an empty array.
 	if (Array.isArray(points) && points.length === 0) return null
 	return strokes.map(stroke => (
-		<Points key={stroke.color} mode="lines" points={points} style="stroke" strokeCap="round" {...stroke} />
+		<Points
+			key={stroke.color}
+			mode="lines"
+			points={points}
+			style="stroke"
+			strokeCap="round"
+			{...stroke}
+		/>
 	))
 }
 
@@ -48,7 +65,12 @@ export function OverlayScene({ image, matrix, uniforms, guideLines, crosshairLin
 		<>
 			{image && (
 				<Group matrix={matrix}>
-					<Rect x={0} y={0} {...getImageSize(image)} matrix={createScale(1 / image.width(), 1 / image.height())}>
+					<Rect
+						x={0}
+						y={0}
+						{...getImageSize(image)}
+						matrix={createScale(1 / image.width(), 1 / image.height())}
+					>
 						<Shader source={getOverlayEffect()} uniforms={uniforms}>
 							<ImageShader image={image} tx="clamp" ty="clamp" sampling={SAMPLING} />
 						</Shader>

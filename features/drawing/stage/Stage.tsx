@@ -20,7 +20,8 @@ export function Stage() {
 	const { isZooming, isEditingKeyPoints, isOverlayHidden } = useSnapshot(session.view)
 	const { step } = useSnapshot(session.resume)
 	const isFineTuning = useResumeOptions().canFineTune && step === 'refine'
-	const isPlacing = !locked && !isOverlayHidden && !isFineTuning && !isZooming && !isEditingKeyPoints
+	const isPlacing =
+		!locked && !isOverlayHidden && !isFineTuning && !isZooming && !isEditingKeyPoints
 	const hasGuideHandles = isPlacing && step === 'finished'
 
 	const zoomTouches = useZoomTouches()

@@ -26,7 +26,9 @@ export function createSceneUniforms(settings: ViewSettings, lineArt: boolean): U
 /** Returns pairs of end points. Lines are projected before they are stroked, for a constant width. */
 export function listGuideLines(matrix: Matrix3, guides: Guides, referenceSize: Size): Point[] {
 	'worklet'
-	return listGuideSegments(guides, referenceSize).flatMap(segment => projectSegment(matrix, segment))
+	return listGuideSegments(guides, referenceSize).flatMap(segment =>
+		projectSegment(matrix, segment)
+	)
 }
 
 /** Returns pairs of end points: four arms for each key point. */

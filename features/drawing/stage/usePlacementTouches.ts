@@ -31,7 +31,11 @@ export function usePlacementTouches(hasGuideHandles: boolean): TouchHandlers {
 			const index = handleIndex.get()
 			const handle = index < 0 ? undefined : listGuideHandles(guides.get()).at(index)
 			if (handle) {
-				const position = offsetProjectedPoint(screenMatrix.get(), handle, subtractPoints(current[0], previous[0]))
+				const position = offsetProjectedPoint(
+					screenMatrix.get(),
+					handle,
+					subtractPoints(current[0], previous[0])
+				)
 				guides.set(moveGuideHandle(guides.get(), index, position))
 				return
 			}
