@@ -10,10 +10,9 @@ import type { ImageRenderer } from './imageRenderer'
 export type DetectionQuality = 'live' | 'final'
 
 /** The search image is sized by area, so that the run time does not depend on the aspect ratio. */
-const RESOLUTIONS = {
-	live: { searchPixelCount: 240 * 180, detailLongEdge: 480 },
-	final: { searchPixelCount: 320 * 240, detailLongEdge: 1024 }
-}
+const SEARCH_PIXEL_COUNT = 256 * 192
+/** The resolution at which the corners are refined. */
+const DETAIL_LONG_EDGES_PX: Record<DetectionQuality, number> = { live: 480, final: 1024 }
 
 function limitPixelCount(size: Size, maxPixelCount: number): Size {
 	const scale = Math.sqrt(maxPixelCount / (size.width * size.height))
@@ -26,16 +25,21 @@ export function readSheetImages(
 	image: SkImage,
 	quality: DetectionQuality
 ): SheetImages {
-	const { searchPixelCount, detailLongEdge } = RESOLUTIONS[quality]
-	const detailSize = limitLongEdge(getImageSize(image), detailLongEdge)
-	const detailImage = resizeImage(renderer, image, detailSize)
+	const size = getImageSize(image)
+	const detailSize = limitLongEdge(size, DETAIL_LONG_EDGES_PX[quality])
+	const isOversized = getLongEdge(size) > getLongEdge(detailSize)
+	const detailImage = isOversized ? resizeImage(renderer, image, detailSize) : image
 	let searchImage: SkImage | undefined
 	try {
-		searchImage = resizeImage(renderer, detailImage, limitPixelCount(detailSize, searchPixelCount))
+		searchImage = resizeImage(
+			renderer,
+			detailImage,
+			limitPixelCount(detailSize, SEARCH_PIXEL_COUNT)
+		)
 		return { search: readRgbaPixels(searchImage), detail: readRgbaPixels(detailImage) }
 	} finally {
 		searchImage?.dispose()
-		detailImage.dispose()
+		if (isOversized) detailImage.dispose()
 	}
 }
 

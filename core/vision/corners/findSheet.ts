@@ -1,31 +1,34 @@
-import { getSignedArea, mapQuad, scaleQuad, type Quad } from '../../geometry/quad'
+import { scaleQuad, type Quad } from '../../geometry/quad'
+import type { Size } from '../../geometry/size'
 import type { RgbaImage } from '../rgbaImage'
-import { splitColorPlanes } from './colorPlanes'
+import { isSheetOnBacking, selectBoundariesInside } from './backing'
+import { measureBoundaries, type Boundary } from './boundaries'
+import { buildCornerGraph } from './cornerGraph'
 import { refineCorners } from './cornerRefinement'
 import { detectEdges } from './edgeMap'
 import { findLineCandidates } from './lineCandidates'
 import { measureLineSupport } from './lineSupport'
-import { findQuadCandidates } from './quadCandidates'
-import { selectBestQuad } from './quadScore'
+import { findBestQuad } from './quadSearch'
 import { findSegments } from './segments'
 
+/** Accidental quads in furniture and texture score below this; a clear sheet scores about 0.7. */
+const MIN_SHEET_SCORE = 0.38
+/** To replace the quad around it, a sheet must be clearer than a light shape in a painting. */
+const MIN_NESTED_SHEET_SCORE = 0.5
 /** How far a side may move during refinement, in pixels of the search image. */
-const REFINEMENT_RADIUS_PX = 3
+const REFINEMENT_RADIUS_PX = 2.5
 
 /** One picture at two resolutions. */
 export type SheetImages = {
 	/** Every pixel is processed, so its size determines the run time. */
 	readonly search: RgbaImage
-	/** Sampled only near the sides of the best quads. */
+	/** Sampled only near the sides of the best quad. */
 	readonly detail: RgbaImage
 }
 
-/** Orders the corners clockwise, from the one with the smallest x + y. */
-function orderCorners(quad: Quad): Quad {
-	const sums = quad.map(corner => corner.x + corner.y)
-	const firstIndex = sums.indexOf(Math.min(...sums))
-	const step = getSignedArea(quad) > 0 ? 1 : 3
-	return mapQuad(quad, (_, index) => quad[(firstIndex + step * index) % 4])
+function assembleQuad(boundaries: readonly Boundary[], size: Size, minScore: number): Quad | null {
+	const lines = findLineCandidates(boundaries).flatMap(line => measureLineSupport(line, boundaries))
+	return findBestQuad(buildCornerGraph(lines, size), size, minScore)
 }
 
 /**
@@ -36,18 +39,18 @@ export async function findSheet(
 	{ search, detail }: SheetImages,
 	yieldControl?: () => Promise<void>
 ): Promise<Quad | null> {
-	const planes = splitColorPlanes(search)
-	const edges = detectEdges(planes)
+	const edges = detectEdges(search)
 	await yieldControl?.()
-	const lines = findLineCandidates(findSegments(edges))
+	const boundaries = measureBoundaries(search, findSegments(edges))
 	await yieldControl?.()
-	const supportedLines = lines.map(line => measureLineSupport(planes, edges, line))
+	const outer = assembleQuad(boundaries, search, MIN_SHEET_SCORE)
+	if (!outer) return null
 	await yieldControl?.()
-	const quad = selectBestQuad(findQuadCandidates(supportedLines, search), search)
-	if (!quad) return null
-	await yieldControl?.()
+	const innerBoundaries = selectBoundariesInside(outer, boundaries)
+	const inner = assembleQuad(innerBoundaries, search, MIN_NESTED_SHEET_SCORE)
+	const quad = inner && isSheetOnBacking(search, inner, outer) ? inner : outer
 	const scale = detail.width / search.width
 	const detailQuad = scaleQuad(quad, scale, detail.height / search.height)
 	const refinedQuad = refineCorners(detail, detailQuad, Math.ceil(REFINEMENT_RADIUS_PX * scale))
-	return scaleQuad(orderCorners(refinedQuad), 1 / detail.width, 1 / detail.height)
+	return scaleQuad(refinedQuad, 1 / detail.width, 1 / detail.height)
 }

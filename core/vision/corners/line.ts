@@ -8,6 +8,10 @@ export function createLine(start: Point, end: Point): Line {
 	return { origin: start, direction: { x: Math.cos(angleRad), y: Math.sin(angleRad) } }
 }
 
+export function reverseLine({ origin, direction }: Line): Line {
+	return { origin, direction: { x: -direction.x, y: -direction.y } }
+}
+
 /** Returns the total least squares line of `points`, with its origin at their centroid. */
 export function fitLine(points: readonly Point[]): Line {
 	let sumX = 0
@@ -35,7 +39,7 @@ export function getPosition({ origin, direction }: Line, point: Point): number {
 	return (point.x - origin.x) * direction.x + (point.y - origin.y) * direction.y
 }
 
-/** Returns the signed distance from `line` to `point`, positive inside a clockwise outline. */
+/** Returns the signed distance from `line` to `point`, positive to the right of `line`. */
 export function getOffset({ origin, direction }: Line, point: Point): number {
 	return (point.y - origin.y) * direction.x - (point.x - origin.x) * direction.y
 }

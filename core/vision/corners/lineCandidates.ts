@@ -1,53 +1,48 @@
+import type { Point } from '../../geometry/point'
 import { toRadians } from '../../geometry/scalar'
+import { getProminence, type Boundary } from './boundaries'
 import { fitLine, getAngleSine, getOffset, getPosition, type Line } from './line'
-import type { Segment } from './segments'
 
-/** Bounds the grouping, whose cost is quadratic. */
-const MAX_SEGMENT_COUNT = 250
 /** Bounds the quad search, whose cost is quartic. */
-const MAX_LINE_COUNT = 48
+const MAX_LINE_COUNT = 32
+/** The angle of a short segment is uncertain by about this much. */
 const MAX_MERGE_ANGLE_SINE = Math.sin(toRadians(10))
+/** Small enough to keep the two edges of a thin frame apart. */
 const MAX_MERGE_OFFSET_PX = 1.5
-/** Extra offset per pixel of distance along the line: paper bends, and a fitted angle is inexact. */
+/** Extra offset per pixel along the line: paper bends, and a fitted angle is inexact. */
 const MERGE_OFFSET_SLOPE = 0.015
 
-type WeightedSegment = Segment & { readonly weight: number }
+type CollinearGroup = { line: Line; points: readonly Point[]; prominence: number }
 
-function computeWeight({ points, length }: Segment): number {
-	const meanContrast = points.reduce((sum, point) => sum + point.contrast, 0) / points.length
-	return length ** 1.5 * meanContrast ** 0.25
-}
-
-function isCollinear(line: Line, segment: Segment): boolean {
-	if (Math.abs(getAngleSine(line, segment.line)) > MAX_MERGE_ANGLE_SINE) return false
-	const distance = Math.abs(getPosition(line, segment.line.origin))
+function isCollinear(line: Line, boundary: Boundary): boolean {
+	if (Math.abs(getAngleSine(line, boundary.line)) > MAX_MERGE_ANGLE_SINE) return false
+	const distance = Math.abs(getPosition(line, boundary.line.origin))
 	const tolerance = MAX_MERGE_OFFSET_PX + MERGE_OFFSET_SLOPE * distance
 	return (
-		Math.abs(getOffset(line, segment.start)) <= tolerance &&
-		Math.abs(getOffset(line, segment.end)) <= tolerance
+		Math.abs(getOffset(line, boundary.start)) <= tolerance &&
+		Math.abs(getOffset(line, boundary.end)) <= tolerance
 	)
 }
 
-function selectHeaviest<Item extends { weight: number }>(items: Item[], count: number): Item[] {
-	return items.sort((first, second) => second.weight - first.weight).slice(0, count)
-}
-
-/** Merges collinear segments across gaps, and returns the most prominent lines. */
-export function findLineCandidates(segments: readonly Segment[]): Line[] {
-	const weighted: WeightedSegment[] = segments.map(segment => ({
-		...segment,
-		weight: computeWeight(segment)
-	}))
-	const groups: { line: Line; points: Segment['points']; weight: number }[] = []
-	for (const segment of selectHeaviest(weighted, MAX_SEGMENT_COUNT)) {
-		const group = groups.find(({ line }) => isCollinear(line, segment))
+/**
+ * Merges collinear boundaries across gaps and returns the most prominent lines. `boundaries` must
+ * be sorted by descending prominence, so that the most reliable one starts each line.
+ */
+export function findLineCandidates(boundaries: readonly Boundary[]): Line[] {
+	const groups: CollinearGroup[] = []
+	for (const boundary of boundaries) {
+		const prominence = getProminence(boundary)
+		const group = groups.find(({ line }) => isCollinear(line, boundary))
 		if (group) {
-			group.points = group.points.concat(segment.points)
+			group.points = group.points.concat(boundary.points)
 			group.line = fitLine(group.points)
-			group.weight += segment.weight
+			group.prominence += prominence
 		} else {
-			groups.push({ ...segment })
+			groups.push({ line: boundary.line, points: boundary.points, prominence })
 		}
 	}
-	return selectHeaviest(groups, MAX_LINE_COUNT).map(group => group.line)
+	return groups
+		.sort((first, second) => second.prominence - first.prominence)
+		.slice(0, MAX_LINE_COUNT)
+		.map(group => group.line)
 }

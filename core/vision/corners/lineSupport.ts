@@ -1,74 +1,73 @@
-import type { ColorPlanes } from './colorPlanes'
-import type { EdgeMap } from './edgeMap'
-import type { Line } from './line'
-import { MIN_NORMAL_COSINE } from './segments'
+import { clampValue, toRadians } from '../../geometry/scalar'
+import type { Boundary } from './boundaries'
+import { getAngleSine, getOffset, getPointAt, getPosition, reverseLine, type Line } from './line'
 
-const SAMPLE_SPACING_PX = 2
-const EDGE_SEARCH_RADIUS_PX = 2
-const SURFACE_DISTANCE_PX = 3
-const HALF_SUPPORT_CONTRAST = 4
+/** Wide enough for the curled end of a side. */
+const MAX_SUPPORT_ANGLE_SINE = Math.sin(toRadians(15))
+/** Support falls linearly between these two distances from the line. */
+const FULL_SUPPORT_OFFSET_PX = 1.5
+const MAX_SUPPORT_OFFSET_PX = 3.5
+/** Prefers a canvas to the outline of its shadow, yet still finds a gray sheet on a white desk. */
+const SHADOW_SUPPORT_FACTOR = 0.6
 
+/** A line as a side of a clockwise quad: the sheet is on its right. */
 export type SupportedLine = Line & {
-	/** Running sum of the support. The middle element is at the line's origin. */
+	/** Element n is the total support from position 0 to n. There is none outside that range. */
 	readonly cumulativeSupport: Float32Array
 }
 
-function measureSurfaceContrast(
-	{ width, height, planes }: ColorPlanes,
-	x: number,
-	y: number,
-	line: Line
-) {
-	const dx = -line.direction.y * SURFACE_DISTANCE_PX
-	const dy = line.direction.x * SURFACE_DISTANCE_PX
-	const at = (px: number, py: number) =>
-		Math.min(height - 1, Math.max(0, Math.floor(py))) * width +
-		Math.min(width - 1, Math.max(0, Math.floor(px)))
-	const a = at(x + dx, y + dy)
-	const b = at(x - dx, y - dy)
-	return Math.max(...planes.map(plane => Math.abs(plane[a] - plane[b])))
+function isAlongLine(line: Line, { line: boundaryLine, start, end }: Boundary): boolean {
+	if (Math.abs(getAngleSine(line, boundaryLine)) > MAX_SUPPORT_ANGLE_SINE) return false
+	const startOffset = getOffset(line, start)
+	const endOffset = getOffset(line, end)
+	return (
+		Math.min(startOffset, endOffset) < MAX_SUPPORT_OFFSET_PX &&
+		Math.max(startOffset, endOffset) > -MAX_SUPPORT_OFFSET_PX
+	)
 }
 
-function measureSupport(image: ColorPlanes, edges: EdgeMap, line: Line, position: number): number {
-	const { width, height, points, pointIndices } = edges
-	const { origin, direction } = line
-	let best = 0
-	for (let offset = -EDGE_SEARCH_RADIUS_PX; offset <= EDGE_SEARCH_RADIUS_PX; offset++) {
-		const x = Math.floor(origin.x + position * direction.x - offset * direction.y)
-		const y = Math.floor(origin.y + position * direction.y + offset * direction.x)
-		if (x < 0 || y < 0 || x >= width || y >= height) continue
-		const pointIndex = pointIndices[y * width + x]
-		if (pointIndex < 0) continue
-		const point = points[pointIndex]
-		if (Math.abs(point.normalY * direction.x - point.normalX * direction.y) < MIN_NORMAL_COSINE)
-			continue
-		best = Math.max(
-			best,
-			Math.min(point.contrast, measureSurfaceContrast(image, point.x, point.y, line))
-		)
+function hasShadowOnRight({ direction }: Line, { line, shadowSide }: Boundary): boolean {
+	return shadowSide * (direction.x * line.direction.x + direction.y * line.direction.y) > 0
+}
+
+/** Raises `support`, which has one element per pixel of `line`, where `boundary` runs along it. */
+function addSupport(support: Float32Array, line: Line, boundary: Boundary): void {
+	const strength =
+		boundary.strength * (hasShadowOnRight(line, boundary) ? SHADOW_SUPPORT_FACTOR : 1)
+	const start = getPosition(line, boundary.start)
+	const end = getPosition(line, boundary.end)
+	const startOffset = getOffset(line, boundary.start)
+	const slope = (getOffset(line, boundary.end) - startOffset) / (end - start)
+	const lastPosition = Math.ceil(Math.max(start, end))
+	for (let position = Math.ceil(Math.min(start, end)); position <= lastPosition; position++) {
+		const offset = Math.abs(startOffset + slope * (position - start))
+		const proximity =
+			(MAX_SUPPORT_OFFSET_PX - offset) / (MAX_SUPPORT_OFFSET_PX - FULL_SUPPORT_OFFSET_PX)
+		const value = proximity < 1 ? strength * proximity : strength
+		if (value > support[position]) support[position] = value
 	}
-	return best / (best + HALF_SUPPORT_CONTRAST)
 }
 
-export function measureLineSupport(image: ColorPlanes, edges: EdgeMap, line: Line): SupportedLine {
-	const middleIndex = Math.ceil((1.2 * Math.hypot(image.width, image.height)) / SAMPLE_SPACING_PX)
-	const cumulativeSupport = new Float32Array(2 * middleIndex + 1)
-	for (let index = 1; index < cumulativeSupport.length; index++) {
-		const position = (index - 0.5 - middleIndex) * SAMPLE_SPACING_PX
-		cumulativeSupport[index] =
-			cumulativeSupport[index - 1] + measureSupport(image, edges, line, position)
-	}
-	return { ...line, cumulativeSupport }
+function createSupportedLine(candidate: Line, boundaries: readonly Boundary[]): SupportedLine {
+	const positions = boundaries.flatMap(({ start, end }) => [
+		getPosition(candidate, start),
+		getPosition(candidate, end)
+	])
+	const minPosition = Math.min(0, ...positions) - 1
+	const line = { origin: getPointAt(candidate, minPosition), direction: candidate.direction }
+	const support = new Float32Array(Math.ceil(Math.max(0, ...positions) - minPosition) + 1)
+	for (const boundary of boundaries) addSupport(support, line, boundary)
+	for (let index = 1; index < support.length; index++) support[index] += support[index - 1]
+	return { origin: line.origin, direction: line.direction, cumulativeSupport: support }
 }
 
-/** Returns the mean support (0-1) of `line` between two positions, given in either order. */
-export function getMeanSupport(
-	{ cumulativeSupport }: SupportedLine,
-	start: number,
-	end: number
-): number {
-	const middleIndex = cumulativeSupport.length >> 1
-	const startIndex = middleIndex + Math.round(start / SAMPLE_SPACING_PX)
-	const endIndex = middleIndex + Math.round(end / SAMPLE_SPACING_PX)
-	return (cumulativeSupport[endIndex] - cumulativeSupport[startIndex]) / (endIndex - startIndex)
+/** Returns `line` in both directions, each with the support that `boundaries` give it. */
+export function measureLineSupport(line: Line, boundaries: readonly Boundary[]): SupportedLine[] {
+	const nearBoundaries = boundaries.filter(boundary => isAlongLine(line, boundary))
+	return [line, reverseLine(line)].map(candidate => createSupportedLine(candidate, nearBoundaries))
+}
+
+/** Returns the total support of `line` before `position`. A pixel of clear boundary adds 1. */
+export function getSupportBefore({ cumulativeSupport }: SupportedLine, position: number): number {
+	return cumulativeSupport[clampValue(Math.round(position), 0, cumulativeSupport.length - 1)]
 }

@@ -4,14 +4,14 @@ import type { EdgeMap, EdgePoint } from './edgeMap'
 import { createLine, fitLine, getOffset, getPosition, type Line } from './line'
 
 /** Neighboring edge points belong to one chain if their normals agree within 22.5 degrees. */
-export const MIN_NORMAL_COSINE = Math.cos(toRadians(22.5))
+const MIN_NORMAL_COSINE = Math.cos(toRadians(22.5))
 /** Shorter chains are mostly texture and text. */
 const MIN_SEGMENT_POINT_COUNT = 8
 /** A chain that leaves its chord by more than this is split. */
 const MAX_CHORD_DEVIATION_PX = 2
 
 export type Segment = {
-	readonly points: readonly EdgePoint[]
+	readonly points: readonly Point[]
 	readonly line: Line
 	readonly start: Point
 	readonly end: Point
@@ -48,7 +48,7 @@ function growChain(edges: EdgeMap, seedIndex: number, visited: Uint8Array): Edge
 }
 
 /** Splits ordered `points` into straight segments with the Douglas-Peucker algorithm. */
-function splitChain(points: readonly EdgePoint[]): Segment[] {
+function splitChain(points: readonly Point[]): Segment[] {
 	if (points.length < MIN_SEGMENT_POINT_COUNT) return []
 	const start = points[0]
 	const end = points[points.length - 1]
@@ -62,6 +62,7 @@ function splitChain(points: readonly EdgePoint[]): Segment[] {
 	return [...splitChain(points.slice(0, splitIndex)), ...splitChain(points.slice(splitIndex))]
 }
 
+/** Links the points of `edges` into straight segments. */
 export function findSegments(edges: EdgeMap): Segment[] {
 	const visited = new Uint8Array(edges.points.length)
 	const segments: Segment[] = []
