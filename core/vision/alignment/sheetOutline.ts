@@ -1,6 +1,6 @@
 import type { Point } from '../../geometry/point'
 import { toRadians } from '../../geometry/scalar'
-import { splitColorPlanes } from '../corners/colorPlanes'
+import { measureBoundaries } from '../corners/boundaries'
 import { detectEdges } from '../corners/edgeMap'
 import { getOffset, type Line } from '../corners/line'
 import { findLineCandidates } from '../corners/lineCandidates'
@@ -32,11 +32,12 @@ function findRoughLines(background: RgbaImage, paper: Paper): Line[] {
 	const toFramePoint = ({ x, y }: Point) => ({ x: x * CELL_PX, y: y * CELL_PX })
 	const toFrameLine = ({ origin, direction }: Line) =>
 		orientLine({ origin: toFramePoint(origin), direction }, paper.center)
-	const segments = findSegments(detectEdges(splitColorPlanes(background))).filter(segment => {
+	const segments = findSegments(detectEdges(background)).filter(segment => {
 		const line = toFrameLine(segment.line)
 		return isBesidePaper(paper, line, line.origin)
 	})
-	return findLineCandidates(segments).slice(0, MAX_CANDIDATE_COUNT).map(toFrameLine)
+	const candidates = findLineCandidates(measureBoundaries(background, segments))
+	return candidates.slice(0, MAX_CANDIDATE_COUNT).map(toFrameLine)
 }
 
 /** Returns every subset of `candidates` that can bound one sheet, including the empty one. */
