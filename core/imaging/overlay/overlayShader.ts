@@ -25,8 +25,8 @@ uniform float lineThreshold;
 uniform float3 lineColor;
 
 const float EPSILON = 0.001;
-// Lines fade out over this range of strength. A hard cut turns rounding errors into speckle.
-const float FADE_RANGE = 0.03;
+// Lines fade within this range of the threshold. A hard cut turns rounding into speckle.
+const float FADE_RANGE = 0.015;
 
 float3 getAdjustedColor(float4 texel) {
 	return saturate(texel.rgb / max(texel.a, EPSILON) + brightness);
@@ -52,7 +52,7 @@ float4 shadeLines(float4 texel) {
 	float3 adjusted = getAdjustedColor(texel);
 	// Brightness weakens a line by the share of its contrast that is clipped to black or white.
 	float unclippedShare = (adjusted.b - adjusted.g + EPSILON) / (stroke.b - stroke.g + EPSILON);
-	float visibility = smoothstep(-FADE_RANGE, 0.0, stroke.r * unclippedShare - lineThreshold);
+	float visibility = smoothstep(-FADE_RANGE, FADE_RANGE, stroke.r * unclippedShare - lineThreshold);
 	// A steeper coverage ramp keeps magnified edges sharp and minified lines solid.
 	return float4(lineColor, 1.0) * visibility * smoothstep(0.0, 0.65, texel.a);
 }

@@ -13,11 +13,15 @@ import {
 import { scoreContourStroke, scoreDetailStroke } from './strokeScoring'
 
 /** Strokes traced in noise score below this. */
-const MIN_CUTOFF_SCORE = 10
+const MIN_CUTOFF_SCORE = 10.5
 /** Stroke length per pixel of image area that is shown by default. More is hard to trace. */
-const MAX_LINE_DENSITY = 0.04
+const MAX_LINE_DENSITY = 0.035
+/** The best strokes up to this density are the main lines. Much fainter ones are hidden. */
+const MAIN_LINE_DENSITY = 0.002
+const MIN_RATIO_TO_MAIN_LINES = 0.25
 /** Strokes below this share of the cutoff score are noise at any threshold. */
 export const MIN_RELATIVE_SCORE = 0.5
+const FULL_SCORE_RUN_POINT_COUNT = 30
 const DETAIL_MERGE_RADIUS_PX = 1.25
 /** Reaches from the center of the widest ink stroke to the contours on both of its sides. */
 const CONTOUR_MERGE_RADIUS_PX = 12.5
@@ -55,14 +59,23 @@ function traceContours({ contour, detail }: ResponseMaps): StrokePoint[][] {
 		.flatMap(points => findRuns(points, point => point.response > 0, 0))
 }
 
-/** Returns the lowest score that is shown by default. `strokes` is sorted by score. */
-function findCutoffScore(strokes: Stroke[], pixelCount: number): number {
+/** Returns the score at which `strokes`, sorted by score, add up to `lengthPx`; 0 if they do not. */
+function getScoreAtLength(strokes: Stroke[], lengthPx: number): number {
 	let totalLengthPx = 0
 	for (const { points, score } of strokes) {
 		totalLengthPx += getPolylineLength(points)
-		if (totalLengthPx > pixelCount * MAX_LINE_DENSITY) return Math.max(score, MIN_CUTOFF_SCORE)
+		if (totalLengthPx > lengthPx) return score
 	}
-	return MIN_CUTOFF_SCORE
+	return 0
+}
+
+/** Returns the lowest score that is shown by default. It adapts to clutter and to contrast. */
+function findCutoffScore(strokes: Stroke[], pixelCount: number): number {
+	return Math.max(
+		MIN_CUTOFF_SCORE,
+		getScoreAtLength(strokes, pixelCount * MAX_LINE_DENSITY),
+		getScoreAtLength(strokes, pixelCount * MAIN_LINE_DENSITY) * MIN_RATIO_TO_MAIN_LINES
+	)
 }
 
 /** Returns the strokes of an image, best first. Those with a score of 1 or more show by default. */
@@ -76,17 +89,19 @@ export function extractStrokes(maps: ResponseMaps): Stroke[] {
 	for (const { points, score } of candidates.filter(isAboveNoise)) {
 		const centered = centerStroke(maps.luminance, points)
 		for (const run of visibleDetails.findUncoveredRuns(centered, DETAIL_MERGE_RADIUS_PX)) {
-			details.push({ points: run, score })
+			// A short remainder is more likely a detour of a duplicate than a line of its own.
+			const keptShare = run.length / Math.min(points.length, FULL_SCORE_RUN_POINT_COUNT)
+			const runScore = score * Math.min(keptShare, 1)
+			details.push({ points: run, score: runScore })
+			if (runScore >= cutoffScore) visibleDetails.addPoints(run)
 		}
-		if (score >= cutoffScore) visibleDetails.addPoints(centered)
 	}
 
 	const contours = traceContours(maps)
 		.flatMap(points => visibleDetails.findUncoveredRuns(points, CONTOUR_MERGE_RADIUS_PX))
 		.map(points => ({ points, score: scoreContourStroke(points) }))
-		.filter(isAboveNoise)
 
-	return sortByScore([...details, ...contours]).map(({ points, score }) => ({
+	return sortByScore([...details, ...contours].filter(isAboveNoise)).map(({ points, score }) => ({
 		points,
 		score: score / cutoffScore
 	}))

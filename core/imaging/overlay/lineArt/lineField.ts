@@ -21,11 +21,13 @@ import {
 /** Strokes are extracted at this long edge, so that they look the same at any resolution. */
 const ANALYSIS_EDGE_PX = 1024
 /** Line weight grows with contrast. In pixels at `ANALYSIS_EDGE_PX`. */
-const MIN_HALF_WIDTH_PX = 0.65
+const MIN_HALF_WIDTH_PX = 0.75
 const MAX_HALF_WIDTH_PX = 1.9
 /** The response of black ink on white paper, in levels. */
 const FULL_WIDTH_RESPONSE = 60
 const END_WIDTH_RATIO = 0.5
+/** The default threshold lies between two steps, so no stroke is half faded at it. */
+const STRENGTH_STEP_COUNT = 16
 /** Longer segments show as corners when the overlay is zoomed. */
 const MAX_SEGMENT_PX = 3.5
 /** Distance on both sides of a stroke at which its luminance range is measured. */
@@ -54,7 +56,8 @@ function encodeStroke({ points, score }: Stroke, luminance: ScalarMap): SkColor 
 		averageAlongStroke(points, point => sampleAlongNormal(luminance, point, offsetPx))
 	)
 	// Maps the lowest score to 0, a score of 1 to the default threshold, and infinity to 1.
-	const strength = 1 - MIN_RELATIVE_SCORE / score
+	const step = Math.floor((1 - MIN_RELATIVE_SCORE / score) * STRENGTH_STEP_COUNT)
+	const strength = (step + 0.5) / STRENGTH_STEP_COUNT
 	return Float32Array.of(strength, Math.min(...levels) / 255, Math.max(...levels) / 255, 1)
 }
 

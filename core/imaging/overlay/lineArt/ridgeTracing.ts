@@ -134,7 +134,10 @@ export function traceRidges(map: ScalarMap): RidgePoint[][] {
 
 		const backward = followRidge(map, visited, start, angleRad + Math.PI)
 		const forward = followRidge(map, visited, start, angleRad)
-		const ridge = [...backward.reverse(), start, ...forward]
+		// Seeds come strongest first, so a higher response is the flank of another ridge.
+		const ridge = [...backward.reverse(), start, ...forward].map(point =>
+			point.response > start.response ? { ...point, response: start.response } : point
+		)
 		for (const point of ridge) markVisited(map, visited, point)
 		totalPointCount += ridge.length
 		if (ridge.length >= MIN_RIDGE_POINT_COUNT) ridges.push(ridge)

@@ -11,14 +11,16 @@ import {
 /** Distance from a ridge at which the light side of its edge has reached its full luminance. */
 const EDGE_REACH_PX = 6
 /** A dark band up to this wide is one ink stroke. A wider one is a shape with an outline. */
-const MAX_INK_WIDTH_PX = 20
+const MAX_INK_WIDTH_PX = 24
 /** In levels. A band with less contrast is shading. */
 const MIN_INK_CONTRAST = 130
 /** In levels. Ink and hard edges exceed it. */
 const MIN_SHARP_RESPONSE = 20
 const SEARCH_STEP_PX = 2
-/** Offsets are median-filtered over this many points on each side, which bridges junctions. */
-const MEDIAN_RADIUS = 4
+/** The offset varies slowly, so neighboring points share one measurement. */
+const POINTS_PER_OFFSET = 2
+/** A median over this many offsets on each side bridges junctions. */
+const MEDIAN_RADIUS = 3
 
 /** Returns the offset along the normal, up to the signed `reachPx`, where `level` is crossed. */
 function findCrossing(
@@ -61,14 +63,15 @@ function getCenterOffset(luminance: ScalarMap, point: StrokePoint): number {
  * center line of an ink stroke, where the two ridges of a wide stroke then coincide.
  */
 export function centerStroke(luminance: ScalarMap, points: StrokePoint[]): StrokePoint[] {
-	const offsets = points.map(point => getCenterOffset(luminance, point))
-	const centered = points.map((point, index) => {
-		const nearbyOffsets = offsets.slice(
-			Math.max(index - MEDIAN_RADIUS, 0),
-			index + MEDIAN_RADIUS + 1
-		)
-		return moveAlongNormal(point, computeMedian(nearbyOffsets))
-	})
+	const offsets = points
+		.filter((_, index) => index % POINTS_PER_OFFSET === 0)
+		.map(point => getCenterOffset(luminance, point))
+	const medianOffsets = offsets.map((_, index) =>
+		computeMedian(offsets.slice(Math.max(index - MEDIAN_RADIUS, 0), index + MEDIAN_RADIUS + 1))
+	)
+	const centered = points.map((point, index) =>
+		moveAlongNormal(point, medianOffsets[Math.floor(index / POINTS_PER_OFFSET)])
+	)
 	// Noise displaces a faint stroke, so it is smoothed more. A sharp stroke keeps its corners.
 	const isSharp = averageAlongStroke(points, point => point.response) > MIN_SHARP_RESPONSE
 	return createStrokePoints(centered, isSharp ? 2 : 6)

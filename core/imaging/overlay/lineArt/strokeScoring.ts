@@ -15,8 +15,10 @@ const TEXTURE_OFFSETS_PX = [9, 12, 15, 18]
 const TEXTURE_FLOOR = 0.4
 /** Share of its own response that supports a hairline, which is too thin for the contour map. */
 const SELF_SUPPORT_RATIO = 0.15
+/** An edge gives about this ratio; more support than that comes from a stronger neighbor. */
+const MAX_SUPPORT_RATIO = 1.5
 /** Puts contour scores on the scale of detail scores. */
-const CONTOUR_SCORE_WEIGHT = 0.8
+const CONTOUR_SCORE_WEIGHT = 0.65
 
 /** Returns the mean response on the quieter side, so that the outline of a texture counts as clear. */
 function measureTexture(detail: ScalarMap, points: StrokePoint[]): number {
@@ -41,7 +43,9 @@ export function scoreDetailStroke(
 	const scale = contour.width / detail.width
 	const response = averageAlongStroke(points, point => Math.max(point.response, 0))
 	const support = averageAlongStroke(points, ({ x, y }) => sampleMap(contour, x * scale, y * scale))
-	const contrast = Math.sqrt(response * (support + SELF_SUPPORT_RATIO * response))
+	const contrast = Math.sqrt(
+		response * (Math.min(support, MAX_SUPPORT_RATIO * response) + SELF_SUPPORT_RATIO * response)
+	)
 	return computeScore(points, contrast / Math.sqrt(measureTexture(detail, points) + TEXTURE_FLOOR))
 }
 
