@@ -1,10 +1,4 @@
-import {
-	Skia,
-	TileMode,
-	type SkCanvas,
-	type SkImage,
-	type SkShader
-} from '@shopify/react-native-skia'
+import { Skia, type SkCanvas, type SkImage, type SkShader } from '@shopify/react-native-skia'
 
 import type { Rect } from '../../../core/geometry/size'
 import { withDisposalScope } from '../../../core/imaging/disposalScope'
@@ -15,14 +9,13 @@ import { drawRails } from './frameRails'
 import { createAtlasPaint } from './railAtlas'
 import { createRailPaint } from './railPaint'
 import { getMatSource } from './shaders/matSource'
+import { SHADOW_SOURCE } from './shaders/shadowSource'
 
 type Textures = { noise: SkShader; railAtlas: SkImage }
 
 /** In frame units. */
 const MITER_JOINT_WIDTH = 0.0008
 const MITER_JOINT_OPACITY = 0.6
-/** Evenly spaced stops that approximate a penumbra. */
-const SHADOW_COLORS = [0.34, 0.23, 0.11, 0.03, 0].map(alpha => `rgba(0, 0, 0, ${alpha})`)
 /** Shadow lengths per unit of elevation: on every side, and in the direction of the light. */
 const AMBIENT_SHADOW_LENGTH = 0.3
 const CAST_SHADOW_LENGTH = 2
@@ -89,17 +82,12 @@ function drawMat(
 
 /** Draws the shadow that a band of height `elevation` casts into its `opening`. */
 function drawInnerShadow(canvas: SkCanvas, opening: Rect, elevation: number): void {
-	const colors = SHADOW_COLORS.map(color => Skia.Color(color))
-	withDisposalScope(track => {
-		const paint = track(Skia.Paint())
-		drawRails(canvas, opening, ({ length, lightDirection }) => {
-			const castLength = CAST_SHADOW_LENGTH * Math.max(0, -lightDirection[1])
-			const end = { x: 0, y: elevation * (AMBIENT_SHADOW_LENGTH + castLength) }
-			paint.setShader(
-				track(Skia.Shader.MakeLinearGradient({ x: 0, y: 0 }, end, colors, null, TileMode.Clamp))
-			)
-			canvas.drawRect({ x: -length / 2, y: 0, width: length, height: end.y }, paint)
-		})
+	drawRails(canvas, opening, ({ length, lightDirection }) => {
+		const castLength = CAST_SHADOW_LENGTH * Math.max(0, -lightDirection[1])
+		const shadowLength = elevation * (AMBIENT_SHADOW_LENGTH + castLength)
+		const paint = createShaderPaint(SHADOW_SOURCE, { shadowLength })
+		canvas.drawRect({ x: -length / 2, y: 0, width: length, height: shadowLength }, paint)
+		paint.dispose()
 	})
 }
 

@@ -22,7 +22,7 @@ float3 shadeSurface(float2 point, float diffuse, float highlight, float recess) 
 float3 shadeSurface(float2 point, float diffuse, float highlight, float recess) {
 	float sheen = getSmoothNoise(float2(point.x * 4.5 + point.y * 4.0, seed));
 	float mottling = getNoise(point * float2(38.0, 75.0))
-		+ getNoise(point * float2(700.0, 1100.0)) * getDetailGain(1100.0);
+		+ getNoise(point * float2(160.0, 1100.0)) * getDetailGain(1100.0);
 	float reflection = 1.4 * diffuse - 0.6 + 0.36 * sheen + 0.2 * (1.1 - gloss) * mottling;
 	float3 metal = mix(darkColor.rgb, color.rgb, max(reflection, 0.0) * (1.0 - 0.95 * recess));
 	return mix(metal, 0.62 + 0.46 * color.rgb, highlight * (0.55 + 0.3 * gloss + 0.5 * sheen));
