@@ -52,7 +52,8 @@ export function createBrowserMediaBackend(settings: FakeSettingsStore): MediaBac
 			return recordClip(await renderScene(settings.getSnapshot(), view), withAudio)
 		},
 		async transcodeImage(source, { maxLongEdge, format }) {
-			const blob = typeof source === 'number' ? await fetchAsset(source) : createBlob(source)
+			// On the web, Metro gives an asset as an object instead of a module ID.
+			const blob = ArrayBuffer.isView(source) ? createBlob(source) : await fetchAsset(source)
 			const bitmap = await createImageBitmap(blob)
 			const size = limitLongEdge(bitmap, maxLongEdge)
 			const context = createCanvasContext(size)
