@@ -1,5 +1,80 @@
+import { useEffect, useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { Button } from '../../core/components/Button'
+import { CameraGate } from '../../core/components/camera/CameraGate'
+import { playHaptic } from '../../core/components/haptics'
 import { Screen } from '../../core/components/Screen'
+import { Sheet } from '../../core/components/Sheet'
+import { showToast } from '../../core/components/toast/showToast'
+import { commonText } from '../../core/i18n/commonText'
+import { scanText } from '../../core/i18n/scanText'
+import { useAppNavigation } from '../../core/navigation/routes'
+import { useGoBack } from '../../core/navigation/useGoBack'
+import { useServices } from '../../core/services/ServicesContext'
+import { useStores } from '../../core/store/StoresContext'
+import { useSnapshot } from '../../core/store/useSnapshot'
+import { SCREEN_MARGIN } from '../../core/theme/layout'
+import { ScanCamera } from './capture/ScanCamera'
+import { ScanCaptureModel } from './capture/ScanCaptureModel'
 
 export function ScanCaptureScreen() {
-	return <Screen title="">{null}</Screen>
+	const services = useServices()
+	const stores = useStores()
+	const navigation = useAppNavigation()
+	const goBack = useGoBack()
+	const insets = useSafeAreaInsets()
+	const [model] = useState(() => new ScanCaptureModel(services, stores.scan, showToast))
+	const { phase } = useSnapshot(model)
+	const permission = useSnapshot(stores.permissions).camera
+
+	useEffect(() => model.attachScreen(), [model])
+
+	async function openScanWhenStored(storing: Promise<boolean>) {
+		if ((await storing) && navigation.isFocused()) navigation.navigate('CornerAdjust')
+	}
+
+	function takePhoto() {
+		playHaptic('capture')
+		void openScanWhenStored(model.takePhoto())
+	}
+
+	const importPhoto = () => openScanWhenStored(model.importPhoto())
+
+	return (
+		<Screen>
+			<CameraGate onClose={goBack}>
+				<ScanCamera model={model} onShutter={takePhoto} onImport={importPhoto} />
+			</CameraGate>
+			{permission !== null && permission !== 'granted' && (
+				<Button
+					variant="link"
+					icon="image-outline"
+					label={scanText.capture.importInstead}
+					busy={phase === 'processing'}
+					onPress={importPhoto}
+					style={[styles.importLink, { marginTop: insets.top }]}
+				/>
+			)}
+			{phase === 'confirming' && (
+				<Sheet
+					title={scanText.confirmReplace.title}
+					hint={scanText.confirmReplace.message}
+					onClose={model.cancelReplacement}
+				>
+					<Button
+						variant="danger"
+						label={scanText.confirmReplace.action}
+						onPress={() => openScanWhenStored(model.confirmReplacement())}
+					/>
+					<Button variant="neutral" label={commonText.cancel} onPress={model.cancelReplacement} />
+				</Sheet>
+			)}
+		</Screen>
+	)
 }
+
+const styles = StyleSheet.create({
+	importLink: { position: 'absolute', top: 6, right: SCREEN_MARGIN }
+})
