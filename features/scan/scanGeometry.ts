@@ -26,14 +26,19 @@ export function formatQuadPath(quad: Quad): string {
 	return `M${quad.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}Z`
 }
 
-/** Fits `content` into the center of `container`, at least `margin` from each edge. */
+/** Fits `content` into the center of `container`, `margin` from its edges, in whole points. */
 export function fitWithMargin(content: Size, container: Size, margin: number): Rect {
 	const innerSize = {
 		width: Math.max(container.width - 2 * margin, 1),
 		height: Math.max(container.height - 2 * margin, 1)
 	}
-	const rect = getContainRect(content, innerSize)
-	return { ...rect, x: rect.x + margin, y: rect.y + margin }
+	const { x, y, width, height } = getContainRect(content, innerSize)
+	return {
+		x: Math.round(x + margin),
+		y: Math.round(y + margin),
+		width: Math.ceil(width),
+		height: Math.ceil(height)
+	}
 }
 
 function rotatePoint(point: Point, quarterTurnCount: number): Point {

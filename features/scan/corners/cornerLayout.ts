@@ -29,12 +29,12 @@ export function getMagnifierCenter(finger: Point, stageSize: Size): Point {
 	'worklet'
 	const distance = FINGER_RADIUS + MAGNIFIER_RADIUS + STAGE_MARGIN
 	const inset = MAGNIFIER_RADIUS + STAGE_MARGIN
-	const y = Math.max(finger.y - distance, inset)
+	const y = clampValue(finger.y - distance, inset, stageSize.height - inset)
 	const rise = Math.max(finger.y - y, 0)
 	const direction = finger.x < stageSize.width / 2 ? 1 : -1
 	const offsetX = direction * Math.sqrt(Math.max(distance ** 2 - rise ** 2, 0))
 	const x = clampValue(finger.x + offsetX, inset, stageSize.width - inset)
-	// In the middle of a narrow stage, neither side has room.
-	const isCovered = getDistance({ x, y }, finger) < FINGER_RADIUS + MAGNIFIER_RADIUS
-	return { x, y: isCovered ? finger.y + distance : y }
+	if (getDistance({ x, y }, finger) >= FINGER_RADIUS + MAGNIFIER_RADIUS) return { x, y }
+	// In the middle of a narrow stage neither side has room, so it swings further down.
+	return { x, y: finger.y + Math.sqrt(distance ** 2 - (x - finger.x) ** 2) }
 }

@@ -1,0 +1,132 @@
+import type { Page } from '@playwright/test'
+
+import {
+	chooseMenuItem,
+	dragCorner,
+	getButton,
+	getCornerHandle,
+	openScanCapture,
+	photographArtwork,
+	scanArtwork,
+	selectFrame
+} from '../scanActions'
+import type { ScreenState } from '../support/screenStates'
+
+/** A phone held at an angle above the sheet. */
+const HANDHELD = { sheetPose: { offsetX: 14, offsetY: 190, rotationDeg: 4, pitchDeg: 22 } }
+
+async function waitForCarousel(page: Page): Promise<void> {
+	const lastTile = page.getByRole('radiogroup', { name: 'Frame' }).getByRole('radio').last()
+	await lastTile.locator('img[src^="data:"]').first().waitFor({ timeout: 0 })
+	await page.getByRole('progressbar').waitFor({ state: 'hidden', timeout: 0 })
+}
+
+async function openCameraMessage(page: Page, buttonName: string): Promise<void> {
+	await openScanCapture(page)
+	await getButton(page, buttonName).waitFor()
+}
+
+const captureStates: ScreenState[] = [
+	{
+		name: 'capture-found',
+		settings: HANDHELD,
+		async reach({ page }) {
+			await openScanCapture(page)
+			await page.getByText('Artwork found').waitFor()
+		}
+	},
+	{
+		name: 'capture-searching',
+		settings: { scene: 'noSheet' },
+		async reach({ page }) {
+			await openScanCapture(page)
+			await page.getByRole('switch', { name: 'Torch' }).tap()
+		}
+	},
+	{
+		name: 'capture-permission-request',
+		settings: { cameraPermission: 'undetermined' },
+		reach: ({ page }) => openCameraMessage(page, 'Continue')
+	},
+	{
+		name: 'capture-permission-denied',
+		settings: { cameraPermission: 'blocked' },
+		reach: ({ page }) => openCameraMessage(page, 'Open settings')
+	},
+	{
+		name: 'capture-camera-failed',
+		settings: { cameraFailsToStart: true },
+		reach: ({ page }) => openCameraMessage(page, 'Try again')
+	},
+	{
+		name: 'capture-replace',
+		async reach({ page }) {
+			await photographArtwork(page)
+			await getButton(page, 'Back').tap()
+			await getButton(page, 'Take photo').tap()
+			await getButton(page, 'Replace it').waitFor()
+		}
+	}
+]
+
+const cornerStates: ScreenState[] = [
+	{ name: 'corners-found', settings: HANDHELD, reach: ({ page }) => photographArtwork(page) },
+	{
+		name: 'corners-not-found',
+		settings: { scene: 'lowContrast' },
+		reach: ({ page }) => photographArtwork(page)
+	},
+	{
+		name: 'corners-magnifier',
+		settings: HANDHELD,
+		async reach({ page, touch }) {
+			await photographArtwork(page)
+			await touch.pressFinger(0, getCornerHandle(page, 'Bottom right'))
+		}
+	},
+	{
+		name: 'corners-crossed',
+		settings: HANDHELD,
+		async reach({ page, touch }) {
+			await photographArtwork(page)
+			await dragCorner(page, touch, 'Top left', { x: 0.95, y: 0.5 })
+		}
+	},
+	{
+		name: 'corners-discard',
+		async reach({ page }) {
+			await photographArtwork(page)
+			await chooseMenuItem(page, 'Discard scan')
+			await getButton(page, 'Discard').waitFor()
+		}
+	}
+]
+
+const finishStates: ScreenState[] = [
+	{
+		name: 'finish-unframed',
+		async reach({ page }) {
+			await scanArtwork(page)
+			await waitForCarousel(page)
+		}
+	},
+	{
+		name: 'finish-signed',
+		async reach({ page }) {
+			await scanArtwork(page)
+			await selectFrame(page, 'Oak')
+			await waitForCarousel(page)
+		}
+	},
+	{
+		name: 'finish-menu',
+		async reach({ page }) {
+			await scanArtwork(page)
+			await waitForCarousel(page)
+			await getButton(page, 'Scan options').tap()
+			await getButton(page, 'Finish later').waitFor()
+		}
+	}
+]
+
+export const screenStates = [...captureStates, ...cornerStates, ...finishStates]
