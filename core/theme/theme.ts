@@ -32,7 +32,7 @@ const DARK_COLORS: Record<ColorToken, string> = {
 	surfaceMuted: '#3A3A3C',
 	surfaceRaised: '#1C1C1E',
 	panel: '#1C1C1EF0',
-	wall: '#121213',
+	wall: '#3A3A3C',
 	border: '#454548',
 	track: '#58585C',
 	scrim: '#00000099',
