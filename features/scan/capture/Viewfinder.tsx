@@ -34,7 +34,7 @@ export function Viewfinder({ model, torchOn }: Props) {
 	return (
 		<View onLayout={handleLayout} style={styles.container}>
 			{size && (
-				<View testID="viewfinder" style={[styles.preview, size, { backgroundColor: colors.wall }]}>
+				<View testID="viewfinder" style={[styles.preview, size, { backgroundColor: colors.scrim }]}>
 					<CameraPreview purpose="scan" torchOn={torchOn} focusLocked={false} />
 					{outline && <LiveOutline outline={outline} size={size} />}
 				</View>

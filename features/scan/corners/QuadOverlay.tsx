@@ -26,8 +26,8 @@ export function QuadOverlay({ quad, size: { width, height }, color }: Props) {
 		<Svg aria-hidden width={width} height={height} style={styles.overlay}>
 			<AnimatedPath
 				animatedProps={scrimProps}
-				fill={colors.wall}
-				fillOpacity={0.55}
+				fill={colors.background}
+				fillOpacity={0.6}
 				fillRule="evenodd"
 			/>
 			<AnimatedPath
