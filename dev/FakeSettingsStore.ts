@@ -74,6 +74,7 @@ export type FakeSettings = {
 	photoRotationDeg: 0 | 90 | 180 | 270
 	/** Photos are 3:4, so 4000 gives 12 megapixels. */
 	photoLongEdge: number
+	/** `dark` shows nothing until the torch is on. In `lowContrast` the sheet has no visible edge. */
 	scene: SceneName
 	/** The data URI that the `imageFile` scene shows. Browser only. */
 	sceneImageUri: string | null

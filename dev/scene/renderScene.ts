@@ -79,7 +79,7 @@ export async function renderScene(
 	if (scene === 'imageFile' && sceneImageUri) return renderImageView(sceneImageUri, size)
 	const context = renderDeskView(scene, sheetPose, size)
 	if (torchOn || scene === 'dark') {
-		context.fillStyle = torchOn ? 'rgb(255 252 240 / 8%)' : 'rgb(0 0 0 / 98%)'
+		context.fillStyle = torchOn ? 'rgb(255 252 240 / 8%)' : 'rgb(6 5 5)'
 		context.fillRect(0, 0, size.width, size.height)
 	}
 	return context.canvas
