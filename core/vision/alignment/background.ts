@@ -32,28 +32,31 @@ function averageCells(frame: RgbaImage): RgbaImage {
 	return { width, height, data }
 }
 
-/** Replaces each channel of each pixel with the extreme of its 3x3 neighborhood. */
-function filterExtremes({ width, height, data }: RgbaImage, select: typeof Math.max): RgbaImage {
+/** Replaces each channel of each pixel with 255 minus the maximum of its 3x3 neighborhood. */
+function dilateAndInvert({ width, height, data }: RgbaImage): RgbaImage {
 	const rowBytes = 4 * width
-	const horizontal = data.slice()
-	for (let rowStart = 0; rowStart < data.length; rowStart += rowBytes) {
-		for (let index = rowStart + 4; index < rowStart + rowBytes - 4; index++) {
-			horizontal[index] = select(data[index - 4], data[index], data[index + 4])
+	const rowMaxima = data.slice()
+	const result = new Uint8Array(data.length)
+	for (let row = 0; row < height; row++) {
+		const endIndex = (row + 1) * rowBytes - 4
+		for (let index = row * rowBytes + 4; index < endIndex; index++) {
+			rowMaxima[index] = Math.max(data[index - 4], data[index], data[index + 4])
 		}
 	}
-	const result = horizontal.slice()
-	const endIndex = data.length - rowBytes
-	for (let index = rowBytes; index < endIndex; index++) {
-		result[index] = select(
-			horizontal[index - rowBytes],
-			horizontal[index],
-			horizontal[index + rowBytes]
-		)
+	for (let row = 0; row < height; row++) {
+		const above = row > 0 ? -rowBytes : 0
+		const below = row < height - 1 ? rowBytes : 0
+		const endIndex = (row + 1) * rowBytes
+		for (let index = row * rowBytes; index < endIndex; index++) {
+			result[index] =
+				255 - Math.max(rowMaxima[index + above], rowMaxima[index], rowMaxima[index + below])
+		}
 	}
 	return { width, height, data: result }
 }
 
-/** Returns the color of each cell of `frame`, without pencil lines (a morphological closing). */
+/** Returns the color of each cell of `frame`, without pencil lines. */
 export function estimateBackground(frame: RgbaImage): RgbaImage {
-	return filterExtremes(filterExtremes(averageCells(frame), Math.max), Math.min)
+	// A morphological closing: dilating the inverted image erodes the original.
+	return dilateAndInvert(dilateAndInvert(averageCells(frame)))
 }

@@ -29,10 +29,15 @@ export function clipMaskToLines(
 	marginPx: number
 ): CellMask {
 	const flags = mask.flags.slice()
-	for (let cellIndex = 0; cellIndex < flags.length; cellIndex++) {
-		if (!flags[cellIndex]) continue
-		const center = getCellCenter(mask, cellIndex)
-		if (lines.some(line => getOffset(line, center) < marginPx)) flags[cellIndex] = 0
+	const { width, height } = mask
+	for (const line of lines) {
+		const offsetPerColumn = -line.direction.y * CELL_PX
+		for (let rowStart = 0; rowStart < width * height; rowStart += width) {
+			const firstOffset = getOffset(line, getCellCenter(mask, rowStart))
+			for (let column = 0; column < width; column++) {
+				if (firstOffset + column * offsetPerColumn < marginPx) flags[rowStart + column] = 0
+			}
+		}
 	}
 	return { ...mask, flags }
 }

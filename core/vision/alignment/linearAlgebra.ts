@@ -30,8 +30,12 @@ export function invertPositiveDefinite(rows: readonly number[][]): number[][] {
 	return augmented.map((row, index) => row.slice(rows.length).map(value => value / row[index]))
 }
 
-/** Makes `target` orthogonal to `direction`, in place. */
-export function removeComponent(target: number[], direction: readonly number[]): void {
-	const scale = computeDotProduct(target, direction) / computeDotProduct(direction, direction)
-	addScaledVector(target, direction, -scale)
+export function normalizeVector(vector: readonly number[]): number[] {
+	const length = Math.sqrt(computeDotProduct(vector, vector))
+	return vector.map(value => value / length)
+}
+
+/** Makes `target` orthogonal to `unitVector`, in place. */
+export function removeComponent(target: number[], unitVector: readonly number[]): void {
+	addScaledVector(target, unitVector, -computeDotProduct(target, unitVector))
 }

@@ -3,7 +3,12 @@ import type { Point } from '../../geometry/point'
 import { isInMask } from './cellMask'
 import type { GrayImage } from './grayImage'
 import type { Constraint } from './homographyFit'
-import { computeDotProduct, removeComponent } from './linearAlgebra'
+import {
+	addScaledVector,
+	computeDotProduct,
+	normalizeVector,
+	removeComponent
+} from './linearAlgebra'
 import { removeIllumination, samplePatch, type PatchSamples } from './patchSampling'
 import { computeCentroid, groupByTile, selectEvenly } from './pointSets'
 import type { SheetView } from './sheetView'
@@ -23,7 +28,8 @@ const MAX_SHIFT_PX = 4
 /** A piece of the anchor that contains a stroke. */
 export type Patch = {
 	readonly center: Point
-	readonly samples: PatchSamples
+	/** The samples as a unit vector. */
+	readonly template: readonly number[]
 	/** How the samples change under a shift across, and a shift along, the dominant stroke. */
 	readonly derivatives: readonly number[][]
 }
@@ -35,19 +41,20 @@ export type PatchMatch = {
 }
 
 /** Differentiates along the eigenvectors of the structure tensor, whose errors are independent. */
-function computeDerivatives({ values, gradientsX, gradientsY }: PatchSamples): number[][] {
+function computeDerivatives(
+	{ gradientsX, gradientsY }: PatchSamples,
+	template: readonly number[]
+): number[][] {
 	const energyDifference =
 		computeDotProduct(gradientsX, gradientsX) - computeDotProduct(gradientsY, gradientsY)
 	const acrossRad = Math.atan2(2 * computeDotProduct(gradientsX, gradientsY), energyDifference) / 2
 	return [acrossRad, acrossRad + Math.PI / 2].map(angleRad => {
-		const cosine = Math.cos(angleRad)
-		const sine = Math.sin(angleRad)
-		const derivative = gradientsX.map(
-			(gradientX, index) => gradientX * cosine + gradientsY[index] * sine
-		)
+		const derivative = gradientsX.slice().fill(0)
+		addScaledVector(derivative, gradientsX, Math.cos(angleRad))
+		addScaledVector(derivative, gradientsY, Math.sin(angleRad))
 		// A change of lighting or contrast must not register as a shift.
 		removeIllumination(derivative)
-		removeComponent(derivative, values)
+		removeComponent(derivative, template)
 		return derivative
 	})
 }
@@ -59,7 +66,9 @@ export function createPatches(gray: GrayImage, strokes: readonly Point[]): Patch
 	return selectEvenly(tiles, MAX_PATCH_COUNT).flatMap(points => {
 		const center = computeCentroid(points)
 		const samples = samplePatch(gray, center, IDENTITY_MATRIX)
-		return samples ? { center, samples, derivatives: computeDerivatives(samples) } : []
+		if (!samples) return []
+		const template = normalizeVector(samples.values)
+		return { center, template, derivatives: computeDerivatives(samples, template) }
 	})
 }
 
@@ -87,15 +96,15 @@ function estimateShift(
 
 /** Compares `patch` with its image under `homography`. Returns null if `view` hides that image. */
 export function matchPatch(patch: Patch, view: SheetView, homography: Matrix3): PatchMatch | null {
-	const { center, samples } = patch
+	const { center, template } = patch
 	const mappedCenter = projectPoint(homography, center)
 	if (!mappedCenter || !isInMask(view.mask, mappedCenter)) return null
 	const current = samplePatch(view.gray, center, homography)
 	if (!current) return null
 
-	const correlation =
-		computeDotProduct(samples.values, current.values) / Math.sqrt(samples.energy * current.energy)
-	const residualEnergy = current.energy * (1 - correlation ** 2)
+	const energy = computeDotProduct(current.values, current.values)
+	const correlation = computeDotProduct(template, current.values) / Math.sqrt(energy)
+	const residualEnergy = energy * (1 - correlation ** 2)
 	const noiseVariance = (CORRELATED_SAMPLE_COUNT * residualEnergy) / current.values.length
 	const constraints = patch.derivatives.flatMap(derivative => {
 		const shift = estimateShift(derivative, current, noiseVariance)

@@ -1,13 +1,14 @@
 import { projectPoint, type Matrix3 } from '../../geometry/matrix'
 import type { Point } from '../../geometry/point'
 import { GRAY_SAMPLE_PX, sampleGray, type GrayImage } from './grayImage'
-import { computeDotProduct, removeComponent } from './linearAlgebra'
+import { normalizeVector, removeComponent } from './linearAlgebra'
 
 /** In gray samples: a patch is 26 px wide, which holds a stroke and its blur. */
 const RADIUS = 6
 /** One more sample on each side supplies the central differences. */
 const GRID_RADIUS = RADIUS + 1
 const GRID_WIDTH = 2 * GRID_RADIUS + 1
+const DIFFERENCE_SPAN_PX = 2 * GRAY_SAMPLE_PX
 
 const AXIS_OFFSETS = Array.from({ length: 2 * RADIUS + 1 }, (_, index) => index - RADIUS)
 const OFFSETS = AXIS_OFFSETS.flatMap(y => AXIS_OFFSETS.map(x => ({ x, y })))
@@ -19,12 +20,12 @@ function computeTaper(offset: number): number {
 
 /** Fades the border, where blur carries strokes into and out of the patch. */
 const WINDOW = OFFSETS.map(({ x, y }) => computeTaper(x) * computeTaper(y))
-/** An orthogonal basis of the illumination on a patch: a constant and two ramps. */
+/** An orthonormal basis of the illumination on a patch: a constant and two ramps. */
 const ILLUMINATION_BASIS = [
 	WINDOW,
 	OFFSETS.map(({ x }, index) => x * WINDOW[index]),
 	OFFSETS.map(({ y }, index) => y * WINDOW[index])
-]
+].map(normalizeVector)
 
 /** Windowed samples. The gradients are in levels per anchor pixel. */
 export type PatchSamples = {
@@ -32,8 +33,6 @@ export type PatchSamples = {
 	readonly values: number[]
 	readonly gradientsX: number[]
 	readonly gradientsY: number[]
-	/** The sum of the squares of `values`. */
-	readonly energy: number
 }
 
 export function removeIllumination(values: number[]): void {
@@ -84,10 +83,10 @@ export function samplePatch(
 	for (let index = 0; index < GRID_INDICES.length; index++) {
 		const gridIndex = GRID_INDICES[index]
 		values[index] *= grid[gridIndex]
-		gradientsX[index] *= (grid[gridIndex + 1] - grid[gridIndex - 1]) / (2 * GRAY_SAMPLE_PX)
+		gradientsX[index] *= (grid[gridIndex + 1] - grid[gridIndex - 1]) / DIFFERENCE_SPAN_PX
 		gradientsY[index] *=
-			(grid[gridIndex + GRID_WIDTH] - grid[gridIndex - GRID_WIDTH]) / (2 * GRAY_SAMPLE_PX)
+			(grid[gridIndex + GRID_WIDTH] - grid[gridIndex - GRID_WIDTH]) / DIFFERENCE_SPAN_PX
 	}
 	removeIllumination(values)
-	return { values, gradientsX, gradientsY, energy: computeDotProduct(values, values) }
+	return { values, gradientsX, gradientsY }
 }

@@ -8,7 +8,7 @@ export function computeCentroid(points: readonly Point[]): Point {
 }
 
 /** Returns at most `maxCount` of `items`, at evenly spaced indices. */
-export function selectEvenly<Item>(items: readonly Item[], maxCount: number): Item[] {
+export function selectEvenly<Item>(items: ArrayLike<Item>, maxCount: number): Item[] {
 	const length = Math.min(items.length, maxCount)
 	return Array.from({ length }, (_, index) => items[Math.floor((index * items.length) / length)])
 }

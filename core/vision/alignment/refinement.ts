@@ -1,8 +1,10 @@
 import type { Matrix3 } from '../../geometry/matrix'
+import type { Quad } from '../../geometry/quad'
 import { computeMedian } from '../statistics'
 import type { EdgeMatch } from './edgeMatching'
 import {
 	fitHomography,
+	measureDisagreement,
 	measureResidual,
 	type Constraint,
 	type HomographyFit,
@@ -11,7 +13,11 @@ import {
 import { matchPatch, type Patch } from './patchMatching'
 import type { SheetView } from './sheetView'
 
-const ITERATION_COUNT = 3
+const MAX_ITERATION_COUNT = 8
+/** The refinement has converged when an iteration moves the overlay by less than this. */
+const CONVERGENCE_DISTANCE_PX = 0.5
+/** With a smaller fraction of its visible patches matched, a hypothesis is a coincidence. */
+const MIN_PROMISING_FRACTION = 0.25
 const REWEIGHTING_COUNT = 2
 /** Unrelated strokes reach this correlation in about one patch of twenty. */
 const MIN_CORRELATION = 0.5
@@ -28,6 +34,8 @@ const MAX_EDGE_CONFLICT_PX = 2
 
 /** The measurements of a frame pair that every hypothesis is tested against. */
 export type Evidence = {
+	/** The overlay's outline in the anchor, where accuracy is measured. */
+	readonly region: Quad
 	readonly prior: HomographyPrior
 	readonly patches: readonly Patch[]
 	readonly edgeMatches: readonly EdgeMatch[]
@@ -82,12 +90,10 @@ function fitRobustly(
 	return fit
 }
 
-function refineOnce(
-	{ prior, patches, currentView }: Evidence,
-	homography: Matrix3,
-	edges: readonly EdgeMatch[]
-): Refinement {
-	const visible = patches.flatMap(patch => matchPatch(patch, currentView, homography) ?? [])
+function refineOnce(evidence: Evidence, fit: HomographyFit): Refinement {
+	const { prior, patches, edgeMatches, currentView } = evidence
+	const edges = edgeMatches.filter(edge => measureEdgeConflict(fit, edge) <= MAX_EDGE_CONFLICT_PX)
+	const visible = patches.flatMap(patch => matchPatch(patch, currentView, fit.homography) ?? [])
 	const matched = visible.filter(match => match.correlation >= MIN_CORRELATION)
 	const constraints = matched.flatMap(match => match.constraints)
 	return {
@@ -98,21 +104,17 @@ function refineOnce(
 }
 
 /**
- * Brings `homography`, which must be within about 3 px at the strokes, to subpixel accuracy. It
- * starts with `initialEdges`, and continues with the edges that agree with the strokes.
+ * Brings `roughFit`, which must be within about 3 px at the strokes, to subpixel accuracy, with the
+ * help of the edges that agree with it. Returns null if the iteration does not converge.
  */
-export function refineHomography(
-	evidence: Evidence,
-	homography: Matrix3,
-	initialEdges: readonly EdgeMatch[]
-): Refinement {
-	let refinement = refineOnce(evidence, homography, initialEdges)
-	for (let iteration = 1; iteration < ITERATION_COUNT; iteration++) {
-		const { fit } = refinement
-		const edges = evidence.edgeMatches.filter(
-			edge => measureEdgeConflict(fit, edge) <= MAX_EDGE_CONFLICT_PX
-		)
-		refinement = refineOnce(evidence, fit.homography, edges)
+export function refineFit(evidence: Evidence, roughFit: HomographyFit): Refinement | null {
+	let fit = roughFit
+	for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
+		const refinement = refineOnce(evidence, fit)
+		const stepPx = measureDisagreement(fit.homography, refinement.fit.homography, evidence.region)
+		if (stepPx < CONVERGENCE_DISTANCE_PX) return refinement
+		if (refinement.matchedPatchCount < MIN_PROMISING_FRACTION * refinement.visiblePatchCount) break
+		fit = refinement.fit
 	}
-	return refinement
+	return null
 }

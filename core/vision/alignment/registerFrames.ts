@@ -8,7 +8,7 @@ import { isUnderexposed } from './exposure'
 import { fitHomography, type HomographyFit } from './homographyFit'
 import { createPatches } from './patchMatching'
 import { computeCentroid } from './pointSets'
-import { refineHomography, type Evidence, type Refinement } from './refinement'
+import { refineFit, type Evidence, type Refinement } from './refinement'
 import { SHEET_EDGE_COUNT } from './sheetOutline'
 import { findSheetView } from './sheetView'
 import { detectStrokes } from './strokeDetection'
@@ -38,11 +38,11 @@ function fitOutline({ prior, edgeMatches }: Evidence): HomographyFit | null {
 function matchDrawing(evidence: Evidence, anchorStrokes: readonly StrokePoint[]): Refinement[] {
 	const outlineFit = fitOutline(evidence)
 	if (outlineFit) {
-		const refinement = refineHomography(evidence, outlineFit.homography, evidence.edgeMatches)
-		if (isConfirmed(evidence, refinement)) return [refinement]
+		const refinement = refineFit(evidence, outlineFit)
+		if (refinement && isConfirmed(evidence, refinement)) return [refinement]
 	}
 	return findStrokeHypotheses(anchorStrokes, evidence.currentView, evidence.prior)
-		.map(homography => refineHomography(evidence, homography, []))
+		.flatMap(fit => refineFit(evidence, fit) ?? [])
 		.filter(refinement => isConfirmed(evidence, refinement))
 		.sort((first, second) => second.matchedPatchCount - first.matchedPatchCount)
 }
@@ -72,6 +72,7 @@ export async function registerFrames(
 
 	const anchorStrokes = detectStrokes(anchorView.gray, clipMaskToQuad(anchorView.mask, region))
 	const evidence: Evidence = {
+		region,
 		prior: { homography: initial, center: computeCentroid(expectedRegion) },
 		patches: createPatches(anchorView.gray, anchorStrokes),
 		edgeMatches: matchEdges(anchorView.edges, currentView.edges, initial),

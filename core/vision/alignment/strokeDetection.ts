@@ -28,24 +28,25 @@ const MIN_CHAIN_STRENGTH = 14
 /** `strength` is the depth as a multiple of the detection threshold. */
 type RidgePoint = StrokePoint & { readonly strength: number }
 
-function listSampleIndices(gray: GrayImage, { width, flags }: CellMask): number[] {
-	const indices: number[] = []
+function listSampleIndices(gray: GrayImage, { width, flags }: CellMask): Int32Array {
+	const indices = new Int32Array(flags.reduce((sum, flag) => sum + flag, 0) * CELL_SAMPLES ** 2)
+	let count = 0
 	for (let cellIndex = 0; cellIndex < flags.length; cellIndex++) {
 		if (!flags[cellIndex]) continue
 		const first = CELL_SAMPLES * (Math.floor(cellIndex / width) * gray.width + (cellIndex % width))
 		for (let start = first; start < first + CELL_SAMPLES * gray.width; start += gray.width) {
-			for (let index = start; index < start + CELL_SAMPLES; index++) indices.push(index)
+			for (let index = start; index < start + CELL_SAMPLES; index++) indices[count++] = index
 		}
 	}
 	return indices
 }
 
 /** Returns how much darker a sample is than the mean of the two that are `offset` away. */
-function measureDepth(values: Float32Array, index: number, offset: number): number {
+function measureDepth(values: Uint16Array, index: number, offset: number): number {
 	return (values[index - offset] + values[index + offset]) / 2 - values[index]
 }
 
-function computeMinDepth({ values }: GrayImage, indices: readonly number[]): number {
+function computeMinDepth({ values }: GrayImage, indices: Int32Array): number {
 	const samples = selectEvenly(indices, NOISE_SAMPLE_COUNT)
 	const noise = computeMedian(samples.map(index => Math.abs(measureDepth(values, index, SPAN))))
 	const brightness = computeMedian(samples.map(index => values[index]))
@@ -65,7 +66,7 @@ function computeNormal({ width, values }: GrayImage, index: number): Point {
 }
 
 /** Returns the local maxima of depth across dark lines, by sample index. */
-function findRidgePoints(gray: GrayImage, indices: readonly number[]): Map<number, RidgePoint> {
+function findRidgePoints(gray: GrayImage, indices: Int32Array): Map<number, RidgePoint> {
 	const { width, values } = gray
 	const minDepth = computeMinDepth(gray, indices)
 	const rowOffset = SPAN * width

@@ -26,11 +26,13 @@ const MAX_INLIER_RESIDUAL_PX = 1.5
 /** Homographies that agree this closely lead to the same result. */
 const MAX_DUPLICATE_DISTANCE_PX = 6
 const PROBE_COUNT = 16
+/** Growth can slip onto a neighboring line of hatching, so each position gets a second seed. */
+const MAX_ATTEMPT_COUNT = 2
 const MAX_HYPOTHESIS_COUNT = 3
 /** A hypothesis with a smaller fraction of the best one's inliers is not worth verifying. */
 const MIN_RELATIVE_INLIER_COUNT = 0.7
 
-type Hypothesis = { readonly homography: Matrix3; readonly inlierCount: number }
+type Hypothesis = HomographyFit & { readonly inlierCount: number }
 
 /** Pairs each point with its nearest current stroke. Distant pairs get less weight (Cauchy). */
 function matchPoints(
@@ -78,39 +80,46 @@ function growSeed(
 		fit = refit(fit.homography)
 	}
 
-	const { homography } = refit(fit.homography)
-	const inliers = matchPoints(points, homography, index).filter(
-		constraint => measureResidual(homography, constraint) <= MAX_INLIER_RESIDUAL_PX
+	fit = refit(fit.homography)
+	const inliers = matchPoints(points, fit.homography, index).filter(
+		constraint => measureResidual(fit.homography, constraint) <= MAX_INLIER_RESIDUAL_PX
 	)
-	return { homography, inlierCount: inliers.length }
+	return { ...fit, inlierCount: inliers.length }
 }
 
-/** Returns distinct rough homographies that put `anchorStrokes` on current strokes, best first. */
+function isDuplicate(first: Matrix3, second: Matrix3, points: readonly Point[]): boolean {
+	const probes = selectEvenly(points, PROBE_COUNT)
+	return measureDisagreement(first, second, probes) <= MAX_DUPLICATE_DISTANCE_PX
+}
+
+function selectBestHypotheses(
+	hypotheses: readonly Hypothesis[],
+	points: readonly Point[]
+): Hypothesis[] {
+	const sorted = [...hypotheses].sort((first, second) => second.inlierCount - first.inlierCount)
+	const isDistinct = ({ homography }: Hypothesis, rank: number) =>
+		!sorted.slice(0, rank).some(better => isDuplicate(better.homography, homography, points))
+	return sorted
+		.filter(isDistinct)
+		.filter(({ inlierCount }) => inlierCount >= MIN_RELATIVE_INLIER_COUNT * sorted[0].inlierCount)
+		.slice(0, MAX_HYPOTHESIS_COUNT)
+}
+
+/** Returns distinct rough fits that put `anchorStrokes` on current strokes, best first. */
 export function findStrokeHypotheses(
 	anchorStrokes: readonly StrokePoint[],
 	currentView: SheetView,
 	prior: HomographyPrior
-): Matrix3[] {
+): HomographyFit[] {
 	const currentStrokes = detectStrokes(currentView.gray, currentView.mask)
 	const index = new StrokeIndex(currentStrokes, currentView.mask)
 	const points = selectEvenly(anchorStrokes, MAX_POINT_COUNT)
 	const hypotheses: Hypothesis[] = []
-	const isKnown = (homography: Matrix3, probes: readonly Point[]) =>
-		hypotheses.some(
-			known =>
-				measureDisagreement(known.homography, homography, selectEvenly(probes, PROBE_COUNT)) <=
-				MAX_DUPLICATE_DISTANCE_PX
-		)
 	for (const seed of findSeeds(anchorStrokes, currentStrokes, prior.homography)) {
-		if (isKnown(seed.homography, seed.points)) continue
-		const hypothesis = growSeed(seed, points, index, prior)
-		if (!isKnown(hypothesis.homography, points)) hypotheses.push(hypothesis)
-	}
-	hypotheses.sort((first, second) => second.inlierCount - first.inlierCount)
-	return hypotheses
-		.slice(0, MAX_HYPOTHESIS_COUNT)
-		.filter(
-			({ inlierCount }) => inlierCount >= MIN_RELATIVE_INLIER_COUNT * hypotheses[0].inlierCount
+		const attempts = hypotheses.filter(known =>
+			isDuplicate(known.homography, seed.homography, seed.points)
 		)
-		.map(({ homography }) => homography)
+		if (attempts.length < MAX_ATTEMPT_COUNT) hypotheses.push(growSeed(seed, points, index, prior))
+	}
+	return selectBestHypotheses(hypotheses, points)
 }

@@ -4,7 +4,7 @@ import { measureEdgeConflict, type Evidence, type Refinement } from './refinemen
 
 /** Fewer patches, about 60 px of line, identify no drawing: such an anchor counts as blank. */
 export const MIN_PATCH_COUNT = 4
-/** The same drawing matches over 70% of its visible patches, and another one under 30%. */
+/** The same drawing matches about 90% of its visible patches, and another one about 10%. */
 const MIN_MATCHED_FRACTION = 0.6
 /** An error of this size visibly doubles a traced line. */
 const GROSS_ERROR_PX = 8
@@ -13,13 +13,12 @@ const MAX_UNCERTAINTY_PX = GROSS_ERROR_PX / 4
 /** A rival with this fraction of the best result's matches indicates a repeating pattern. */
 const MIN_RIVAL_FRACTION = 0.75
 
-/** Returns true if most visible strokes, and at least half of the edges, confirm `refinement`. */
+/** Returns true if most visible strokes confirm `refinement` and no edge contradicts it. */
 export function isConfirmed({ edgeMatches }: Evidence, refinement: Refinement): boolean {
 	const { fit, matchedPatchCount, visiblePatchCount } = refinement
-	const conflicts = edgeMatches.filter(edge => measureEdgeConflict(fit, edge) > GROSS_ERROR_PX)
 	return (
 		matchedPatchCount >= Math.max(MIN_PATCH_COUNT, MIN_MATCHED_FRACTION * visiblePatchCount) &&
-		conflicts.length <= edgeMatches.length / 2
+		edgeMatches.every(edge => measureEdgeConflict(fit, edge) <= GROSS_ERROR_PX)
 	)
 }
 
