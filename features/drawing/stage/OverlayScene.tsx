@@ -17,7 +17,9 @@ import { getImageSize } from '../../../core/imaging/imagePixels'
 import { getOverlayEffect } from '../../../core/imaging/overlay/overlayShader'
 import { DARK_THEME } from '../../../core/theme/theme'
 
-const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear }
+// Skia's offscreen renderer passes these two values as cubic coefficients, which must be 0 to 1.
+// `MipmapMode.Linear` is 2, so it would give no shader.
+const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Nearest }
 
 // A light and a dark stroke together are visible on white paper and on a dark reference.
 const { colors } = DARK_THEME
