@@ -5,6 +5,7 @@ import {
 	measureDisagreement,
 	measureResidual,
 	type Constraint,
+	type HomographyFit,
 	type HomographyPrior
 } from './homographyFit'
 import { selectEvenly } from './pointSets'
