@@ -3,17 +3,15 @@ import type { Locator, Page } from '@playwright/test'
 import type { Point } from '../core/geometry/point'
 import type { Scan } from '../core/storage/schemas/scan'
 import type { RgbaImage } from '../core/vision/rgbaImage'
+import { answerSheet, getButton } from './drawingActions'
+import { expect } from './support/fixtures'
 import { decodePixels } from './support/pixels'
 import type { StorageDriver } from './support/StorageDriver'
 import { getBounds, getCenter, type TouchDriver } from './support/TouchDriver'
 
-const CORNER_NAMES = ['Top left', 'Top right', 'Bottom right', 'Bottom left'] as const
+export const CORNER_NAMES = ['Top left', 'Top right', 'Bottom right', 'Bottom left'] as const
 
 type CornerName = (typeof CORNER_NAMES)[number]
-
-export function getButton(page: Page, name: string): Locator {
-	return page.getByRole('button', { name, exact: true })
-}
 
 export function getCornerHandle(page: Page, name: CornerName): Locator {
 	return page.getByRole('img', { name: `${name} corner` })
@@ -29,6 +27,10 @@ export function getScanPreview(page: Page): Locator {
 
 export async function openScanCapture(page: Page): Promise<void> {
 	await page.getByRole('button', { name: 'Scan artwork' }).tap()
+}
+
+export async function continueScan(page: Page): Promise<void> {
+	await page.getByRole('button', { name: 'Continue scan' }).tap()
 }
 
 /** Goes from Home to Corner Adjust with a photo of the camera's scene. */
@@ -51,7 +53,7 @@ export async function scanArtwork(page: Page): Promise<void> {
 
 export async function chooseMenuItem(page: Page, name: string): Promise<void> {
 	await getButton(page, 'Scan options').tap()
-	await getButton(page, name).tap()
+	await answerSheet(page, name)
 }
 
 export async function selectFrame(page: Page, name: string): Promise<void> {
@@ -87,6 +89,18 @@ export async function readHandlePositions(page: Page): Promise<Point[]> {
 		x: (x - photo.x) / photo.width,
 		y: (y - photo.y) / photo.height
 	}))
+}
+
+/** Matches normalized points that are within 0.005 of `points` on both axes. */
+export function matchPoints(points: readonly Point[]) {
+	return points.map(({ x, y }) => ({ x: expect.closeTo(x, 2), y: expect.closeTo(y, 2) }))
+}
+
+/** Makes every later write to the photo library wait forever. */
+export function stallPhotoLibrary(page: Page): Promise<void> {
+	return page.evaluate(() => {
+		window.fakeServices.photoLibrary.saveFile = () => new Promise(() => {})
+	})
 }
 
 export async function readScanRecord(storage: StorageDriver): Promise<Scan> {

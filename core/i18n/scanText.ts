@@ -63,7 +63,7 @@ export const scanText = {
 		evenLight: 'Even light',
 		save: 'Save to Photos',
 		share: 'Share',
-		exporting: 'Preparing the full-size picture…',
+		exporting: 'Preparing your picture…',
 		wait: 'One moment, your picture is almost ready',
 		previewFailed: 'Couldn’t show the preview',
 		saved: 'Saved to Photos',

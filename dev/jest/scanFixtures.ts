@@ -29,7 +29,13 @@ export function createScanFixture(settings: Partial<FakeSettings> = {}) {
 		return record
 	}
 
-	return { services, stores, notices, showNotice: (notice: Notice) => notices.push(notice), getScan }
+	return {
+		services,
+		stores,
+		notices,
+		showNotice: (notice: Notice) => notices.push(notice),
+		getScan
+	}
 }
 
 export async function createPhotographedScan(settings?: Partial<FakeSettings>) {

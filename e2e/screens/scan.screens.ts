@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test'
 
+import { getButton } from '../drawingActions'
 import {
 	chooseMenuItem,
 	dragCorner,
-	getButton,
 	getCornerHandle,
 	openScanCapture,
 	photographArtwork,
@@ -13,7 +13,9 @@ import {
 import type { ScreenState } from '../support/screenStates'
 
 /** A phone held at an angle above the sheet. */
-const HANDHELD = { sheetPose: { offsetX: 14, offsetY: 190, rotationDeg: 4, pitchDeg: 22 } }
+const HANDHELD = {
+	sheetPose: { offsetX: 14, offsetY: 110, rotationDeg: -2, pitchDeg: 18, scale: 1.45 }
+}
 
 async function waitForCarousel(page: Page): Promise<void> {
 	const lastTile = page.getByRole('radiogroup', { name: 'Frame' }).getByRole('radio').last()

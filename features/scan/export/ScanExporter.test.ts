@@ -52,7 +52,11 @@ test('saving a framed and signed scan leaves no layer file', async () => {
 	const fixture = await createExporter()
 	const { exporter, services, stores, getScan } = fixture
 	storeSignature(fixture)
-	stores.scan.saveRecord({ ...getScan(), frameId: 'gallery', signaturePlacement: DEFAULT_PLACEMENT })
+	stores.scan.saveRecord({
+		...getScan(),
+		frameId: 'gallery',
+		signaturePlacement: DEFAULT_PLACEMENT
+	})
 
 	await exporter.saveToPhotos()
 

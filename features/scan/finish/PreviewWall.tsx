@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '../../../core/components/AppText'
 import { Button } from '../../../core/components/Button'
+import { ProgressOverlay } from '../../../core/components/ProgressOverlay'
 import { Spinner } from '../../../core/components/Spinner'
 import { useLayoutSize } from '../../../core/hooks/useLayoutSize'
 import { commonText } from '../../../core/i18n/commonText'
@@ -24,7 +25,6 @@ export function PreviewWall({ scan, model }: Props) {
 	const [wallSize, handleLayout] = useLayoutSize()
 	const images = useSnapshot(model.previews)
 	const isExporting = useSnapshot(model.exporter).activity !== null
-	const cardStyle = [styles.card, { backgroundColor: colors.surface }]
 
 	return (
 		<View onLayout={handleLayout} style={[styles.wall, { backgroundColor: colors.wall }]}>
@@ -42,7 +42,7 @@ export function PreviewWall({ scan, model }: Props) {
 				</View>
 			)}
 			{images.status === 'failed' && !isExporting && (
-				<View role="alert" style={cardStyle}>
+				<View role="alert" style={[styles.card, { backgroundColor: colors.surface }]}>
 					<AppText variant="label" centered>
 						{scanText.finish.previewFailed}
 					</AppText>
@@ -54,14 +54,7 @@ export function PreviewWall({ scan, model }: Props) {
 					/>
 				</View>
 			)}
-			{isExporting && (
-				<View aria-live="polite" style={cardStyle}>
-					<Spinner />
-					<AppText variant="captionStrong" centered>
-						{scanText.finish.exporting}
-					</AppText>
-				</View>
-			)}
+			{isExporting && <ProgressOverlay label={scanText.finish.exporting} />}
 		</View>
 	)
 }
