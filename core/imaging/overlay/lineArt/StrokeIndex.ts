@@ -1,6 +1,7 @@
 import type { Size } from '../../../geometry/size'
 import { findRuns, type StrokePoint } from './strokePoints'
 
+/** Slightly more than the point spacing, so that a stroke skips no cell. */
 const CELL_SIZE_PX = 2.5
 /** Strokes within about 40° of each other are parallel; others cross and are both kept. */
 const MIN_PARALLEL_COSINE = 0.75

@@ -21,7 +21,9 @@ const MAIN_LINE_DENSITY = 0.002
 const MIN_RATIO_TO_MAIN_LINES = 0.25
 /** Strokes below this share of the cutoff score are noise at any threshold. */
 export const MIN_RELATIVE_SCORE = 0.5
+/** What remains of a merged stroke keeps the full score from this length on. */
 const FULL_SCORE_RUN_POINT_COUNT = 30
+/** Centered duplicates differ by about a pixel. */
 const DETAIL_MERGE_RADIUS_PX = 1.25
 /** Reaches from the center of the widest ink stroke to the contours on both of its sides. */
 const CONTOUR_MERGE_RADIUS_PX = 12.5

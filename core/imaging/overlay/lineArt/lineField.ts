@@ -6,7 +6,7 @@ import { scaleToLongEdge } from '../../../geometry/size'
 import { getImageSize } from '../../imagePixels'
 import type { ImageRenderer } from '../../imageRenderer'
 import { extractStrokes, MIN_RELATIVE_SCORE } from './extractStrokes'
-import { computeResponseMaps, DETAIL_SIGMA_PX } from './responseMaps'
+import { computeResponseMaps, RESPONSE_SIGMA_PX } from './responseMaps'
 import type { ScalarMap } from './scalarMap'
 import {
 	averageAlongStroke,
@@ -26,8 +26,10 @@ const MAX_HALF_WIDTH_PX = 1.9
 /** The response of black ink on white paper, in levels. */
 const FULL_WIDTH_RESPONSE = 60
 const END_WIDTH_RATIO = 0.5
-/** The default threshold lies between two steps, so no stroke is half faded at it. */
-const STRENGTH_STEP_COUNT = 16
+/** No strength is this close to the default threshold, so no stroke is half faded at it. */
+const STRENGTH_MARGIN = 0.05
+/** Keeps the strength range defined for an image whose best stroke scores about 1. */
+const MIN_BEST_SCORE = 2
 /** Longer segments show as corners when the overlay is zoomed. */
 const MAX_SEGMENT_PX = 3.5
 /** Distance on both sides of a stroke at which its luminance range is measured. */
@@ -51,13 +53,18 @@ function getStrokeOutline(stroke: Stroke, analysisScale: number): Point[] {
 	return [...getSide(1), ...getSide(-1).reverse()]
 }
 
-function encodeStroke({ points, score }: Stroke, luminance: ScalarMap): SkColor {
+/** Spreads the scores below and above 1 over the lower and upper half of the threshold range. */
+function getStrength(score: number, bestScore: number): number {
+	const scoreRange = score < 1 ? 1 / MIN_RELATIVE_SCORE : Math.max(bestScore, MIN_BEST_SCORE)
+	const position = Math.log(score) / Math.log(scoreRange)
+	const margin = score < 1 ? -STRENGTH_MARGIN : STRENGTH_MARGIN
+	return 0.5 + margin + (0.5 - STRENGTH_MARGIN) * position
+}
+
+function encodeStroke({ points }: Stroke, strength: number, luminance: ScalarMap): SkColor {
 	const levels = [-SIDE_OFFSET_PX, 0, SIDE_OFFSET_PX].map(offsetPx =>
 		averageAlongStroke(points, point => sampleAlongNormal(luminance, point, offsetPx))
 	)
-	// Maps the lowest score to 0, a score of 1 to the default threshold, and infinity to 1.
-	const step = Math.floor((1 - MIN_RELATIVE_SCORE / score) * STRENGTH_STEP_COUNT)
-	const strength = (step + 0.5) / STRENGTH_STEP_COUNT
 	return Float32Array.of(strength, Math.min(...levels) / 255, Math.max(...levels) / 255, 1)
 }
 
@@ -71,7 +78,7 @@ function drawStrokes(
 	// The best stroke is drawn last, so that hiding a weaker one leaves no gap in it.
 	for (const stroke of [...strokes].reverse()) {
 		const path = Skia.Path.Polygon(getStrokeOutline(stroke, analysisScale), true)
-		paint.setColor(encodeStroke(stroke, luminance))
+		paint.setColor(encodeStroke(stroke, getStrength(stroke.score, strokes[0].score), luminance))
 		canvas.drawPath(path, paint)
 		path.dispose()
 	}
@@ -89,9 +96,9 @@ export function renderLineField(
 	relativeSigma: number,
 	longEdgePx: number
 ): SkImage {
-	// The fixed blur on a smaller image equals a larger blur, and costs less.
+	// Fixed filters on a smaller image respond at the scale of a larger blur, and cost less.
 	const analysisScale =
-		DETAIL_SIGMA_PX / Math.hypot(DETAIL_SIGMA_PX, relativeSigma * ANALYSIS_EDGE_PX)
+		RESPONSE_SIGMA_PX / Math.hypot(RESPONSE_SIGMA_PX, relativeSigma * ANALYSIS_EDGE_PX)
 	const analysisSize = scaleToLongEdge(getImageSize(reference), ANALYSIS_EDGE_PX * analysisScale)
 	const maps = computeResponseMaps(renderer, reference, analysisSize)
 	const strokes = extractStrokes(maps)

@@ -18,8 +18,10 @@ export type ResponseMaps = {
 }
 
 /** The smallest blur that suppresses sensor noise and JPEG blocks. */
-export const DETAIL_SIGMA_PX = 1.4
+const DETAIL_SIGMA_PX = 1.4
 const SURROUND_SIGMA_PX = 3.4
+/** The scale at which the difference of the two blurs responds most. */
+export const RESPONSE_SIGMA_PX = Math.sqrt(DETAIL_SIGMA_PX * SURROUND_SIGMA_PX)
 const CONTOUR_DOWNSCALE_FACTOR = 3
 /** In pixels of the contour map. */
 const CONTOUR_SIGMA_PX = 1.6
@@ -36,9 +38,11 @@ const LUMINANCE_MATRIX = [
 	[0, 0, 0, 1, 0]
 ].flat()
 
+/** Limits the gain near black, where noise dominates. */
+const SHADOW_OFFSET_LEVELS = 20
 /** Gain per luminance level, 1 at mid gray. The same difference is more visible in shadows. */
 const SHADOW_GAINS = Float32Array.from({ length: 256 }, (_, level) =>
-	Math.sqrt((128 + 20) / (level + 20))
+	Math.sqrt((128 + SHADOW_OFFSET_LEVELS) / (level + SHADOW_OFFSET_LEVELS))
 )
 
 function renderOnWhite(

@@ -16,6 +16,9 @@ const MAX_INK_WIDTH_PX = 24
 const MIN_INK_CONTRAST = 130
 /** In levels. Ink and hard edges exceed it. */
 const MIN_SHARP_RESPONSE = 20
+/** Noise displaces a faint stroke, so it is smoothed more. A sharp stroke keeps its corners. */
+const SHARP_PASS_COUNT = 2
+const FAINT_PASS_COUNT = 6
 const SEARCH_STEP_PX = 2
 /** The offset varies slowly, so neighboring points share one measurement. */
 const POINTS_PER_OFFSET = 2
@@ -72,7 +75,6 @@ export function centerStroke(luminance: ScalarMap, points: StrokePoint[]): Strok
 	const centered = points.map((point, index) =>
 		moveAlongNormal(point, medianOffsets[Math.floor(index / POINTS_PER_OFFSET)])
 	)
-	// Noise displaces a faint stroke, so it is smoothed more. A sharp stroke keeps its corners.
 	const isSharp = averageAlongStroke(points, point => point.response) > MIN_SHARP_RESPONSE
-	return createStrokePoints(centered, isSharp ? 2 : 6)
+	return createStrokePoints(centered, isSharp ? SHARP_PASS_COUNT : FAINT_PASS_COUNT)
 }
