@@ -7,7 +7,7 @@ export const GRID_EDGE = 24
 /** A cell has this many thumbnail pixels along each axis. */
 export const CELL_EDGE = 6
 
-/** The brightest pixel of a cell, which is bare paper wherever the cell holds only line work. */
+/** The brightest color of a cell, which is bare paper wherever the cell holds only line work. */
 export type CellSample = {
 	/** The cell's center, from -1 to 1 over the scan. */
 	x: number
@@ -16,6 +16,8 @@ export type CellSample = {
 	logColor: number[]
 }
 
+/** Paper grain stays above this fraction of the brightest pixel in its cell. */
+const MIN_HIGHLIGHT_BRIGHTNESS = 0.96
 /** The range of log(red / blue) of white paper, from open shade to a tungsten lamp. */
 const MIN_WARMTH = -0.3
 const MAX_WARMTH = 0.8
@@ -30,19 +32,22 @@ export function getLogBrightness([red, green, blue]: readonly number[]): number 
 	return (red + green + blue) / 3
 }
 
-function findBrightestColor({ data, width }: RgbaImage, column: number, row: number): number[] {
-	let brightestOffset = 0
-	let maxSum = -1
+/** Averages the brightest pixels of a cell. The single brightest one is biased by noise. */
+function measureHighlightColor({ data, width }: RgbaImage, column: number, row: number): number[] {
+	const pixels: { offset: number; brightness: number }[] = []
 	for (let y = row * CELL_EDGE; y < (row + 1) * CELL_EDGE; y++) {
 		for (let x = column * CELL_EDGE; x < (column + 1) * CELL_EDGE; x++) {
 			const offset = (y * width + x) * 4
-			const sum = data[offset] + data[offset + 1] + data[offset + 2]
-			if (sum <= maxSum) continue
-			maxSum = sum
-			brightestOffset = offset
+			pixels.push({ offset, brightness: data[offset] + data[offset + 1] + data[offset + 2] })
 		}
 	}
-	return Array.from(data.subarray(brightestOffset, brightestOffset + 3))
+	const minBrightness =
+		MIN_HIGHLIGHT_BRIGHTNESS * Math.max(...pixels.map(pixel => pixel.brightness))
+	const highlights = pixels.filter(pixel => pixel.brightness >= minBrightness)
+	return [0, 1, 2].map(
+		channel =>
+			highlights.reduce((sum, { offset }) => sum + data[offset + channel], 0) / highlights.length
+	)
 }
 
 /** Returns the cells in row-major order. Each edge of `thumbnail` is `GRID_EDGE * CELL_EDGE`. */
@@ -50,7 +55,7 @@ export function sampleCells(thumbnail: RgbaImage): CellSample[] {
 	return Array.from({ length: GRID_EDGE * GRID_EDGE }, (_, index) => {
 		const column = index % GRID_EDGE
 		const row = Math.floor(index / GRID_EDGE)
-		const color = findBrightestColor(thumbnail, column, row)
+		const color = measureHighlightColor(thumbnail, column, row)
 		return {
 			x: (2 * column + 1) / GRID_EDGE - 1,
 			y: (2 * row + 1) / GRID_EDGE - 1,
