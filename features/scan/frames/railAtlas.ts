@@ -24,12 +24,14 @@ import { createRailPaint } from './railPaint'
  * small fraction of an export's pixels. Across a rail, the atlas has the full resolution.
  */
 const MIN_COLUMN_SPACING = 1 / 160
+/** Applies to thumbnails, whose pixels are larger than `MIN_COLUMN_SPACING`. */
+const MIN_COLUMN_SPACING_PX = 4
 /** Surrounds each band's strip, so that sampling never reaches another band's. */
 const PADDING_PX = 2
 const RAIL_COUNT = 4
 
 function getColumnSpacing({ pixelSize }: BandPlacement): number {
-	return Math.max(MIN_COLUMN_SPACING, pixelSize)
+	return Math.max(MIN_COLUMN_SPACING, MIN_COLUMN_SPACING_PX * pixelSize)
 }
 
 /** Returns the origin of the rail's coordinates, in pixels of the atlas. */
@@ -49,7 +51,7 @@ export function renderRailAtlas(
 	const { inner, pixelSize } = placements[placements.length - 1]
 	const columnSpacing = getColumnSpacing(placements[0])
 	const size = {
-		width: Math.round(getLongEdge(placements[0].outer) / columnSpacing),
+		width: Math.ceil(getLongEdge(placements[0].outer) / columnSpacing),
 		height: RAIL_COUNT * (Math.round(inner.y / pixelSize) + 2 * PADDING_PX * bands.length)
 	}
 	const stripLength = size.width * columnSpacing
