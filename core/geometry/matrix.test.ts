@@ -1,3 +1,4 @@
+import { matchPoint } from '../../dev/jest/matchPoint'
 import { computeHomography } from './homography'
 import {
 	composeMatrices,
@@ -15,10 +16,6 @@ const TRAPEZOID = [
 	{ x: 100, y: 90 },
 	{ x: 5, y: 95 }
 ]
-
-function matchPoint({ x, y }) {
-	return { x: expect.closeTo(x), y: expect.closeTo(y) }
-}
 
 test('composeMatrices applies its steps in array order', () => {
 	const matrix = composeMatrices([createScale(2, 2), createTranslation(10, 0)])

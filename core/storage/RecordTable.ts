@@ -1,6 +1,7 @@
 import type { ZodType } from 'zod'
 
 import type { KeyValueStorage } from '../services/keyValueStorage'
+import { ServiceError } from '../services/serviceError'
 import { createId } from './createId'
 
 const FORMAT_VERSION = 1
@@ -49,13 +50,23 @@ export class RecordTable<Data> {
 		const text = JSON.stringify({ version: FORMAT_VERSION, data: this.schema.parse(record) })
 		const previousText = this.storage.getString(this.getKey(id))
 		if (previousText !== undefined && this.parseRecord(previousText) === null) {
-			this.storage.set(this.getKey(`${id}.unreadable.${createId()}`), previousText)
+			this.writeText(`${id}.unreadable.${createId()}`, previousText)
 		}
-		this.storage.set(this.getKey(id), text)
+		this.writeText(id, text)
 	}
 
 	deleteRecord(id: string): void {
 		this.storage.remove(this.getKey(id))
+	}
+
+	private writeText(id: string, text: string): void {
+		const key = this.getKey(id)
+		try {
+			this.storage.set(key, text)
+		} catch (cause) {
+			// With a valid key, MMKV fails when it cannot grow its file.
+			throw new ServiceError('storageFull', `Cannot write the record with key=${key}`, { cause })
+		}
 	}
 
 	private listIds(): string[] {

@@ -9,9 +9,10 @@ import type { TiltMonitor } from './TiltMonitor'
 /** The tap that asks for an anchor also shakes the phone's support. */
 const SETTLE_DELAY_MS = 300
 
-/** Captures anchors. Replaced photos stay on disk for Undo until `deleteUnusedPhotos`. */
+/** Captures anchors. Replaced photos stay on disk for Undo until the camera is closed. */
 export class AnchorCamera {
 	private readonly knownPaths: string[]
+	private isOpen = false
 
 	constructor(
 		private readonly services: Pick<Services, 'camera' | 'fileStorage'>,
@@ -21,12 +22,22 @@ export class AnchorCamera {
 		this.knownPaths = drawings.listUsedFiles()
 	}
 
+	/** Returns the function that closes the camera and deletes the photos that no record uses. */
+	openCamera(): () => void {
+		this.isOpen = true
+		return () => {
+			this.isOpen = false
+			this.drawings.deleteUnusedAnchors(this.knownPaths)
+		}
+	}
+
 	async captureAnchor(): Promise<Anchor> {
 		const { camera, fileStorage } = this.services
 		await waitForDuration(SETTLE_DELAY_MS)
 		const frame = await camera.captureFrame(CAMERA_SIZE.height)
 		const path = `${this.drawings.fileDirectory}/${createId()}.jpg`
 		try {
+			if (!this.isOpen) throw new Error('The session ended before its anchor photo arrived')
 			fileStorage.moveTemporaryFile(frame.uri, path)
 		} finally {
 			fileStorage.deleteTemporaryFile(frame.uri)
@@ -40,9 +51,5 @@ export class AnchorCamera {
 			tiltPitch: tilt?.pitchDeg ?? null,
 			tiltRoll: tilt?.rollDeg ?? null
 		}
-	}
-
-	deleteUnusedPhotos(): void {
-		this.drawings.deleteUnusedAnchors(this.knownPaths)
 	}
 }

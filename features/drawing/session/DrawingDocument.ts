@@ -44,6 +44,10 @@ export class DrawingDocument extends Store<OpenDrawing> {
 		this.applyChanges({})
 	}
 
+	stopAutosave(): void {
+		this.isAutosaving = false
+	}
+
 	/** Does nothing while locked. A new placement invalidates the anchor. */
 	updatePlacement(changes: Partial<Placement>): void {
 		const { overlay } = this.getSnapshot()

@@ -94,6 +94,7 @@ export class DrawingSession {
 			void this.overlayImage.renderSource(this.drawing.getSnapshot().overlay)
 		const unsubscribeFromDrawing = this.drawing.subscribe(renderOverlay)
 		const stopMonitoringTilt = this.tilt.startMonitoring(() => this.alignment.offerRealignment())
+		const closeAnchorCamera = this.anchorCamera.openCamera()
 		renderOverlay()
 		// Resume writes nothing until it is finished, so that leaving it early changes nothing.
 		if (this.resume.getSnapshot().step === 'finished') this.drawing.startAutosave()
@@ -101,8 +102,9 @@ export class DrawingSession {
 		return () => {
 			unsubscribeFromDrawing()
 			stopMonitoringTilt()
+			closeAnchorCamera()
+			this.drawing.stopAutosave()
 			this.overlayImage.disposeImages()
-			this.anchorCamera.deleteUnusedPhotos()
 		}
 	}
 

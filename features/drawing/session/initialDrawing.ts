@@ -5,7 +5,7 @@ import type { Reference } from '../../../core/storage/schemas/reference'
 import type { Stores } from '../../../core/store/stores'
 import { DEFAULT_PLACEMENT } from '../geometry/placement'
 
-function createDrawing(reference: Reference): OpenDrawing {
+export function createDrawing(reference: Reference): OpenDrawing {
 	return {
 		id: createId(),
 		name: reference.name,
