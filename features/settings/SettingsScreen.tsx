@@ -12,6 +12,7 @@ import { PermissionsCard } from './PermissionsCard'
 import { SaveLocationCard } from './SaveLocationCard'
 import { SettingsCard } from './SettingsCard'
 import { SettingsModel } from './SettingsModel'
+import { SignatureCard } from './signature/SignatureCard'
 import { VERSION_TEXT } from './versionText'
 
 export function SettingsScreen() {
@@ -24,6 +25,7 @@ export function SettingsScreen() {
 		<Screen title={settingsText.title}>
 			<CardList>
 				<SaveLocationCard model={model} />
+				<SignatureCard />
 				<AppearanceCard model={model} />
 				<PermissionsCard />
 				<SettingsCard
