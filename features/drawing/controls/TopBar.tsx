@@ -12,9 +12,11 @@ import { DrawingStatus } from './DrawingStatus'
 
 export function TopBar() {
 	const insets = useSafeAreaInsets()
-	const { view, resume, exit } = useDrawingSession()
+	const { view, resume, recorder, exit } = useDrawingSession()
 	const { torchOn } = useSnapshot(view)
 	const isResuming = useSnapshot(resume).step !== 'finished'
+	// Changing a camera prop can end a recording on Android.
+	const isRecording = useSnapshot(recorder).phase !== 'idle'
 	return (
 		<View style={[styles.bar, { marginTop: insets.top }]}>
 			<IconButton
@@ -24,7 +26,11 @@ export function TopBar() {
 				onPress={() => exit.requestExit('closeButton')}
 			/>
 			<View style={styles.status}>{isResuming ? <ResumeSteps /> : <DrawingStatus />}</View>
-			<TorchButton torchOn={torchOn} onChange={isOn => view.updateState({ torchOn: isOn })} />
+			<TorchButton
+				torchOn={torchOn}
+				disabled={isRecording}
+				onChange={isOn => view.updateState({ torchOn: isOn })}
+			/>
 		</View>
 	)
 }
