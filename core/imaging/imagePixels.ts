@@ -21,10 +21,15 @@ export function drawImageInRect(
 	canvas: SkCanvas,
 	image: SkImage,
 	target: Rect,
-	paint?: SkPaint
+	// Native Skia accepts null for an optional paint, but throws on undefined.
+	paint: SkPaint | null = null
 ): void {
-	const source = { x: 0, y: 0, ...getImageSize(image) }
-	canvas.drawImageRectOptions(image, source, target, FilterMode.Linear, MipmapMode.Linear, paint)
+	// `drawImageRectOptions` uses a strict source rectangle, which disables mipmaps.
+	canvas.save()
+	canvas.translate(target.x, target.y)
+	canvas.scale(target.width / image.width(), target.height / image.height())
+	canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear, paint)
+	canvas.restore()
 }
 
 export function resizeImage(renderer: ImageRenderer, image: SkImage, size: Size): SkImage {
