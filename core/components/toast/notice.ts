@@ -2,6 +2,8 @@ export type Notice = {
 	kind: 'success' | 'error' | 'info'
 	title: string
 	detail?: string
+	/** Replaces the default duration, which depends on the notice's content. */
+	durationMs?: number
 	action?: { label: string; onPress: () => void }
 }
 

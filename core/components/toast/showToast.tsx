@@ -12,10 +12,11 @@ export function dismissToast(title: string): void {
 }
 
 export function showToast(notice: Notice): void {
+	const defaultDurationMs = notice.detail || notice.action ? LONG_DURATION_MS : SHORT_DURATION_MS
 	toast.custom(<ToastCard notice={notice} onDismiss={() => dismissToast(notice.title)} />, {
 		// A repeated notice replaces its predecessor instead of stacking.
 		id: notice.title,
-		duration: notice.detail || notice.action ? LONG_DURATION_MS : SHORT_DURATION_MS
+		duration: notice.durationMs ?? defaultDurationMs
 	})
 	// The toaster's live region is announced on Android only.
 	if (Platform.OS === 'ios') {
