@@ -22,8 +22,8 @@ export class StoreUnavailableError extends Error {
 export interface Billing {
 	getPlans(): Promise<Plan[]>
 	purchase(plan: PlanId): Promise<PurchaseResult>
-	/** Can prompt the user to sign in to the store. */
-	restore(): Promise<StoreEntitlement>
+	/** Can prompt the user to sign in to the store. Resolves null if they dismiss the prompt. */
+	restore(): Promise<StoreEntitlement | null>
 	getEntitlement(): Promise<StoreEntitlement>
 	/** Reports approvals, renewals and refunds. Returns the unsubscriber. */
 	addEntitlementListener(listener: (entitlement: StoreEntitlement) => void): () => void

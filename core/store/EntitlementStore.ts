@@ -5,17 +5,22 @@ import { RecordTable, SINGLE_RECORD_ID } from '../storage/RecordTable'
 import { entitlementSchema, type Entitlement } from '../storage/schemas/entitlement'
 import { Store } from './Store'
 
-const BILLING_TIMEOUT_MS = 15_000
+export const BILLING_TIMEOUT_MS = 15_000
 const OFFLINE_GRACE_PERIOD_MS = 72 * 60 * 60 * 1000
 
-export class EntitlementStore extends Store<{ entitlement: Entitlement | null }> {
+type Snapshot = { entitlement: Entitlement | null; isChecking: boolean }
+
+/** The cached entitlement, and the checks and events that update it. */
+export class EntitlementStore extends Store<Snapshot> {
 	private readonly billing: Billing
 	private readonly table: RecordTable<Entitlement>
 	private pendingRefresh: Promise<void> | null = null
+	/** Counts the calls of `applyChange`. A reply requested at an earlier revision is stale. */
+	private revision = 0
 
 	constructor({ billing, keyValueStorage }: Pick<Services, 'billing' | 'keyValueStorage'>) {
 		const table = new RecordTable(keyValueStorage, 'entitlement', entitlementSchema)
-		super({ entitlement: table.readRecord(SINGLE_RECORD_ID) })
+		super({ entitlement: table.readRecord(SINGLE_RECORD_ID), isChecking: false })
 		this.billing = billing
 		this.table = table
 	}
@@ -28,23 +33,58 @@ export class EntitlementStore extends Store<{ entitlement: Entitlement | null }>
 		return ageMs >= 0 && ageMs <= OFFLINE_GRACE_PERIOD_MS
 	}
 
-	/** Asks the store. A failure leaves the cached entitlement and its `checkedAt` unchanged. */
+	/** Returns true if the cached entitlement is active but outside the offline grace period. */
+	needsConfirmation(): boolean {
+		return this.getSnapshot().entitlement?.active === true && !this.isEntitled()
+	}
+
+	/** Applies the store's approvals, renewals and refunds. Returns the unsubscriber. */
+	listenForChanges(): () => void {
+		return this.billing.addEntitlementListener(entitlement => this.applyChange(entitlement))
+	}
+
+	/** Asks the store. A failure or timeout leaves the entitlement and its `checkedAt` unchanged. */
 	refreshEntitlement(): Promise<void> {
-		this.pendingRefresh ??= awaitWithTimeout(this.billing.getEntitlement(), BILLING_TIMEOUT_MS)
-			.then(reply => this.acceptEntitlement(reply))
-			.catch(() => undefined)
-			.finally(() => (this.pendingRefresh = null))
+		this.pendingRefresh ??= this.checkEntitlement().finally(() => (this.pendingRefresh = null))
 		return this.pendingRefresh
 	}
 
-	/** Waits for the store if a check is in progress or an active entitlement needs one. */
+	/** Waits for the store if a check is in progress or the entitlement needs confirmation. */
 	async waitUntilChecked(): Promise<void> {
-		await (this.getSnapshot().entitlement?.active ? this.refreshEntitlement() : this.pendingRefresh)
+		await (this.needsConfirmation() ? this.refreshEntitlement() : this.pendingRefresh)
 	}
 
-	private acceptEntitlement(reply: StoreEntitlement): void {
+	/** Has no timeout, because the store's sign-in prompt waits for the user. Rejects on failure. */
+	async restoreEntitlement(): Promise<'completed' | 'cancelled'> {
+		const requestRevision = this.revision
+		const reply = await this.billing.restore()
+		if (reply === null) return 'cancelled'
+		if (requestRevision === this.revision) this.applyChange(reply)
+		return 'completed'
+	}
+
+	/** Saves the result of a purchase, restore or listener event, and invalidates earlier requests. */
+	applyChange(entitlement: StoreEntitlement): void {
+		this.revision += 1
+		this.saveEntitlement(entitlement)
+	}
+
+	private async checkEntitlement(): Promise<void> {
+		const requestRevision = this.revision
+		this.updateSnapshot({ isChecking: true })
+		const request = awaitWithTimeout(this.billing.getEntitlement(), BILLING_TIMEOUT_MS)
+		const reply = await request.catch(() => null)
+		if (reply && requestRevision === this.revision) this.saveEntitlement(reply)
+		this.updateSnapshot({ isChecking: false })
+	}
+
+	private saveEntitlement(reply: StoreEntitlement): void {
 		const entitlement = { ...reply, checkedAt: new Date().toISOString() }
 		this.updateSnapshot({ entitlement })
-		this.table.writeRecord(SINGLE_RECORD_ID, entitlement)
+		try {
+			this.table.writeRecord(SINGLE_RECORD_ID, entitlement)
+		} catch {
+			// The record is only a cache, so a full disk must not make a purchase fail.
+		}
 	}
 }

@@ -85,9 +85,16 @@ describe('on ios', () => {
 		const store = mockStore({ getCurrentEntitlements: [] })
 		store.syncTransactions.mockImplementation(async () => {
 			store.getCurrentEntitlements.mockResolvedValue([TRANSACTION])
+			return 'synced'
 		})
 
 		expect(await billing.restore()).toEqual(ACTIVE)
+	})
+
+	test('restore returns null if the sign-in prompt is dismissed', async () => {
+		mockStore({ syncTransactions: 'userCancelled' })
+
+		expect(await billing.restore()).toBeNull()
 	})
 
 	test('a transaction update reports the current entitlement', async () => {

@@ -4,6 +4,7 @@ import {
 	entitlementsReplySchema,
 	productsReplySchema,
 	purchaseReplySchema,
+	syncReplySchema,
 	type StoreOffer,
 	type StoreTransaction
 } from './storeReplies'
@@ -70,8 +71,8 @@ export const deviceBilling: Billing = {
 	},
 
 	async restore() {
-		await requireStore().syncTransactions()
-		return getEntitlement()
+		const status = syncReplySchema.parse(await requireStore().syncTransactions())
+		return status === 'userCancelled' ? null : getEntitlement()
 	},
 
 	getEntitlement,

@@ -32,5 +32,7 @@ export const purchaseReplySchema = z.discriminatedUnion('status', [
 	})
 ])
 
+export const syncReplySchema = z.enum(['synced', 'userCancelled'])
+
 export type StoreOffer = z.infer<typeof offerSchema>
 export type StoreTransaction = z.infer<typeof transactionSchema>
