@@ -4,6 +4,7 @@ import { DrawingStore } from './DrawingStore'
 import { EntitlementStore } from './EntitlementStore'
 import { deleteOrphanFiles } from './orphanFiles'
 import { PermissionStore } from './PermissionStore'
+import { PurchaseStore } from './PurchaseStore'
 import { ReferenceStore } from './ReferenceStore'
 import { createScanStore } from './scanStore'
 import { SettingsStore } from './SettingsStore'
@@ -16,6 +17,7 @@ export function openStores(services: Services) {
 	const settings = new SettingsStore(services.keyValueStorage)
 	const permissions = new PermissionStore(services.permissions)
 	const drawings = new DrawingStore(services)
+	const entitlement = new EntitlementStore(services)
 	const stores = {
 		settings,
 		permissions,
@@ -24,7 +26,8 @@ export function openStores(services: Services) {
 		captures: new CaptureStore(services, settings, permissions),
 		scan: createScanStore(services),
 		signature: createSignatureStore(services),
-		entitlement: new EntitlementStore(services)
+		entitlement,
+		purchases: new PurchaseStore(services.billing, entitlement)
 	}
 
 	deleteOrphanFiles(services.fileStorage, [
