@@ -1,7 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native'
-import { useCallback, useRef } from 'react'
+import { useCallback, useState } from 'react'
 
+import { dismissToast, showToast } from '../components/toast/showToast'
 import { useStores } from '../store/StoresContext'
+import { EntitlementGuard } from './EntitlementGuard'
 import { useAppNavigation } from './routes'
 
 /**
@@ -11,21 +13,24 @@ import { useAppNavigation } from './routes'
 export function useEntitlementGuard(): (action: () => void) => Promise<void> {
 	const { entitlement } = useStores()
 	const navigation = useAppNavigation()
-	const pendingAction = useRef<(() => void) | null>(null)
+	const [guard] = useState(
+		() =>
+			new EntitlementGuard(entitlement, {
+				openPaywall: () => navigation.navigate('Paywall'),
+				showNotice: showToast,
+				dismissNotice: dismissToast
+			})
+	)
 
-	const runPendingAction = useCallback(() => {
-		const action = pendingAction.current
-		pendingAction.current = null
-		if (entitlement.isEntitled()) action?.()
-	}, [entitlement])
-
-	useFocusEffect(runPendingAction)
+	useFocusEffect(
+		useCallback(() => {
+			guard.handleFocus()
+			return () => guard.handleBlur()
+		}, [guard])
+	)
 
 	return async action => {
-		pendingAction.current = action
-		if (!entitlement.isEntitled()) await entitlement.waitUntilChecked()
-		if (!navigation.isFocused()) pendingAction.current = null
-		else if (entitlement.isEntitled()) runPendingAction()
-		else navigation.navigate('Paywall')
+		// The second tap of a double tap can arrive while the next screen opens.
+		if (navigation.isFocused()) await guard.runWhenEntitled(action)
 	}
 }
