@@ -13,6 +13,7 @@ import { SaveLocationCard } from './SaveLocationCard'
 import { SettingsCard } from './SettingsCard'
 import { SettingsModel } from './SettingsModel'
 import { SignatureCard } from './signature/SignatureCard'
+import { SubscriptionCard } from './subscription/SubscriptionCard'
 import { VERSION_TEXT } from './versionText'
 
 export function SettingsScreen() {
@@ -24,6 +25,7 @@ export function SettingsScreen() {
 	return (
 		<Screen title={settingsText.title}>
 			<CardList>
+				<SubscriptionCard />
 				<SaveLocationCard model={model} />
 				<SignatureCard />
 				<AppearanceCard model={model} />
