@@ -7,6 +7,12 @@ import { CELL_PX } from './background'
 /** One flag (0 or 1) for each background cell, row-major. */
 export type CellMask = Size & { readonly flags: Uint8Array }
 
+export function createCellMask({ width, height }: Size, cellIndices: readonly number[]): CellMask {
+	const flags = new Uint8Array(width * height)
+	for (const cellIndex of cellIndices) flags[cellIndex] = 1
+	return { width, height, flags }
+}
+
 export function getCellCenter({ width }: Size, cellIndex: number): Point {
 	return {
 		x: ((cellIndex % width) + 0.5) * CELL_PX,

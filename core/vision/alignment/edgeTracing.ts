@@ -1,5 +1,13 @@
 import type { Point } from '../../geometry/point'
-import { createLine, fitLine, getOffset, getPointAt, getPosition, type Line } from '../corners/line'
+import {
+	createLine,
+	fitLine,
+	getOffset,
+	getPointAt,
+	getPosition,
+	reverseLine,
+	type Line
+} from '../corners/line'
 import type { RgbaImage } from '../rgbaImage'
 import { computeMedian } from '../statistics'
 import { CELL_PX } from './background'
@@ -56,7 +64,7 @@ export function isBesidePaper(paper: Paper, line: Line, point: Point): boolean {
 
 /** Reverses `line` if the offset of `innerPoint` is negative. */
 export function orientLine(line: Line, innerPoint: Point): Line {
-	return getOffset(line, innerPoint) < 0 ? createLine(line.origin, getPointAt(line, -1)) : line
+	return getOffset(line, innerPoint) < 0 ? reverseLine(line) : line
 }
 
 /** Returns the RGB step contrast at each pixel boundary within `SEARCH_RADIUS_PX` of `center`. */

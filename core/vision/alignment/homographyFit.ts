@@ -9,7 +9,7 @@ import { getDistance, type Point } from '../../geometry/point'
 import {
 	addScaledVector,
 	computeDotProduct,
-	invertPositiveDefinite,
+	invertSymmetricMatrix,
 	multiplyMatrixByVector
 } from './linearAlgebra'
 
@@ -108,7 +108,7 @@ export function fitHomography(
 		addScaledVector(weightedErrors, equation, weight * error)
 	}
 
-	const covariance = invertPositiveDefinite(information)
+	const covariance = invertSymmetricMatrix(information)
 	const [a, b, c, d, e, f, g, h] = multiplyMatrixByVector(covariance, weightedErrors)
 	return {
 		homography: composeMatrices([

@@ -1,3 +1,5 @@
+import { solveLinearSystem } from '../linearSystem'
+
 export function computeDotProduct(first: readonly number[], second: readonly number[]): number {
 	let sum = 0
 	for (let index = 0; index < first.length; index++) sum += first[index] * second[index]
@@ -16,18 +18,14 @@ export function addScaledVector(target: number[], vector: readonly number[], sca
 	for (let index = 0; index < target.length; index++) target[index] += scale * vector[index]
 }
 
-/** Gauss-Jordan elimination. A positive definite matrix needs no pivoting. */
-export function invertPositiveDefinite(rows: readonly number[][]): number[][] {
-	const augmented = rows.map((row, rowIndex) => [
-		...row,
-		...row.map((_, columnIndex) => (columnIndex === rowIndex ? 1 : 0))
-	])
-	augmented.forEach((pivotRow, pivotIndex) => {
-		for (const row of augmented) {
-			if (row !== pivotRow) addScaledVector(row, pivotRow, -row[pivotIndex] / pivotRow[pivotIndex])
-		}
+/** Throws a RangeError if `rows` is singular. */
+export function invertSymmetricMatrix(rows: readonly number[][]): number[][] {
+	return rows.map((row, rowIndex) => {
+		const unitVector = row.map((_, columnIndex) => (columnIndex === rowIndex ? 1 : 0))
+		const inverseRow = solveLinearSystem(rows, unitVector)
+		if (!inverseRow) throw new RangeError(`rows is singular: ${JSON.stringify(rows)}`)
+		return inverseRow
 	})
-	return augmented.map((row, index) => row.slice(rows.length).map(value => value / row[index]))
 }
 
 export function normalizeVector(vector: readonly number[]): number[] {
