@@ -5,6 +5,7 @@ import { AppText } from '../../core/components/AppText'
 import { Icon } from '../../core/components/Icon'
 import { Screen } from '../../core/components/Screen'
 import { aboutText } from '../../core/i18n/aboutText'
+import { builtinText } from '../../core/i18n/builtinText'
 import { useAppNavigation } from '../../core/navigation/routes'
 import { CardList } from './CardList'
 import { CARD_ICON_GAP, CARD_ICON_SIZE, SettingsCard } from './SettingsCard'
@@ -49,7 +50,7 @@ export function AboutScreen() {
 					onPress={() => navigation.navigate('Legal', { documentId: 'terms' })}
 				/>
 				<SettingsCard icon="heart-outline" title={credits.title} hint={credits.hint}>
-					{credits.fonts.map(({ title, detail }) => (
+					{[...builtinText.credits, ...credits.fonts].map(({ title, detail }) => (
 						<View key={title} style={styles.credit}>
 							<AppText>{title}</AppText>
 							<AppText variant="caption" color="textMuted">
