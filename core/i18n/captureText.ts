@@ -51,8 +51,8 @@ export const captureText = {
 		destinationSheet: {
 			title: (captureCount: number) =>
 				captureCount === 1
-					? 'Where should this capture go?'
-					: `Where should these ${captureCount} captures go?`,
+					? 'Save this capture elsewhere'
+					: `Save ${captureCount} captures elsewhere`,
 			hint: (destinationName: string) =>
 				`New captures still go to ${destinationName}. You can change that in Settings.`,
 			photos: 'Save to Photos',

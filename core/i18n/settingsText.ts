@@ -19,7 +19,7 @@ export const settingsText = {
 		granted: 'Allowed',
 		undetermined: 'Not asked yet',
 		denied: {
-			camera: 'Off · needed to draw and scan',
+			camera: 'Off · can’t draw or scan',
 			microphone: 'Off · videos are silent',
 			photoLibrary: 'Off · can’t save to Photos'
 		},

@@ -1,7 +1,7 @@
 import { useEvent } from 'expo'
 import { Image } from 'expo-image'
 import { useVideoPlayer, VideoView } from 'expo-video'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import { EmptyState } from '../../core/components/EmptyState'
@@ -35,8 +35,13 @@ export function PhotoViewer({ uri }: { uri: string }) {
 }
 
 export function VideoViewer({ uri }: { uri: string }) {
-	const player = useVideoPlayer(uri, newPlayer => newPlayer.play())
+	const player = useVideoPlayer(uri)
 	const { status } = useEvent(player, 'statusChange', { status: player.status })
+
+	useEffect(() => {
+		player.play()
+	}, [player])
+
 	if (status === 'error') return <MediaError />
 	return (
 		<VideoView

@@ -1,4 +1,5 @@
-import { useEffect } from 'react'
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -27,9 +28,11 @@ export function CapturePreviewScreen({ route }: ScreenProps<'CapturePreview'>) {
 	const item = items.find(({ id }) => id === route.params.captureId)
 	const isQueued = item?.type === 'capture'
 
-	useEffect(() => {
-		if (!isQueued) goBack()
-	}, [isQueued, goBack])
+	useFocusEffect(
+		useCallback(() => {
+			if (!isQueued) goBack()
+		}, [isQueued, goBack])
+	)
 
 	if (!isQueued) return <Screen>{null}</Screen>
 

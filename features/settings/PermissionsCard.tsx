@@ -87,7 +87,14 @@ export function PermissionsCard() {
 
 const styles = StyleSheet.create({
 	rows: { marginLeft: CARD_ICON_SIZE + CARD_ICON_GAP, marginVertical: -8 },
-	row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 8 },
+	row: {
+		minHeight: MIN_TOUCH_SIZE,
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		alignItems: 'center',
+		alignContent: 'center',
+		columnGap: 8
+	},
 	divider: { borderTopWidth: 1 },
-	text: { flex: 1, paddingVertical: 8 }
+	text: { flexGrow: 1, flexShrink: 1, paddingVertical: 8 }
 })

@@ -37,7 +37,7 @@ export function SaveLocationCard({ model }: { model: SettingsModel }) {
 								color={noteColor}
 							/>
 						</View>
-						<AppText numberOfLines={2} style={styles.name}>
+						<AppText numberOfLines={1} style={styles.name}>
 							{captureDestination.folderName}
 						</AppText>
 						<Button
