@@ -60,6 +60,13 @@ export async function selectFrame(page: Page, name: string): Promise<void> {
 	await page.getByRole('radio', { name: `${name}, ` }).tap()
 }
 
+/** Waits until Scan Finish has rendered its preview and every frame thumbnail. */
+export async function waitForPreviews(page: Page): Promise<void> {
+	const lastTile = page.getByRole('radiogroup', { name: 'Frame' }).getByRole('radio').last()
+	await lastTile.locator('img[src^="data:"]').first().waitFor({ timeout: 0 })
+	await page.getByRole('progressbar').waitFor({ state: 'hidden', timeout: 0 })
+}
+
 export async function toggleSignature(page: Page): Promise<void> {
 	await page.getByRole('switch', { name: 'Signature' }).tap()
 }

@@ -8,19 +8,14 @@ import {
 	openScanCapture,
 	photographArtwork,
 	scanArtwork,
-	selectFrame
+	selectFrame,
+	waitForPreviews
 } from '../scanActions'
 import type { ScreenState } from '../support/screenStates'
 
 /** A phone held at an angle above the sheet. */
 const HANDHELD = {
 	sheetPose: { offsetX: 14, offsetY: 110, rotationDeg: -2, pitchDeg: 18, scale: 1.45 }
-}
-
-async function waitForCarousel(page: Page): Promise<void> {
-	const lastTile = page.getByRole('radiogroup', { name: 'Frame' }).getByRole('radio').last()
-	await lastTile.locator('img[src^="data:"]').first().waitFor({ timeout: 0 })
-	await page.getByRole('progressbar').waitFor({ state: 'hidden', timeout: 0 })
 }
 
 async function openCameraMessage(page: Page, buttonName: string): Promise<void> {
@@ -109,7 +104,7 @@ const finishStates: ScreenState[] = [
 		name: 'finish-unframed',
 		async reach({ page }) {
 			await scanArtwork(page)
-			await waitForCarousel(page)
+			await waitForPreviews(page)
 		}
 	},
 	{
@@ -117,14 +112,14 @@ const finishStates: ScreenState[] = [
 		async reach({ page }) {
 			await scanArtwork(page)
 			await selectFrame(page, 'Oak')
-			await waitForCarousel(page)
+			await waitForPreviews(page)
 		}
 	},
 	{
 		name: 'finish-menu',
 		async reach({ page }) {
 			await scanArtwork(page)
-			await waitForCarousel(page)
+			await waitForPreviews(page)
 			await getButton(page, 'Scan options').tap()
 			await getButton(page, 'Finish later').waitFor()
 		}
