@@ -3,14 +3,23 @@ import type { Page } from '@playwright/test'
 import { getButton } from '../drawingActions'
 import {
 	chooseMenuItem,
+	continueScan,
 	dragCorner,
 	getCornerHandle,
+	getScanPreview,
+	getSignatureBox,
 	openScanCapture,
 	photographArtwork,
+	readScanRecord,
+	saveScan,
 	scanArtwork,
 	selectFrame,
+	stallPhotoLibrary,
+	toggleSignature,
 	waitForPreviews
 } from '../scanActions'
+import { drawSignature } from '../signatureActions'
+import { expect } from '../support/fixtures'
 import type { ScreenState } from '../support/screenStates'
 
 /** A phone held at an angle above the sheet. */
@@ -21,6 +30,11 @@ const HANDHELD = {
 async function openCameraMessage(page: Page, buttonName: string): Promise<void> {
 	await openScanCapture(page)
 	await getButton(page, buttonName).waitFor()
+}
+
+async function openScanFinish(page: Page): Promise<void> {
+	await scanArtwork(page)
+	await waitForPreviews(page)
 }
 
 const captureStates: ScreenState[] = [
@@ -100,28 +114,74 @@ const cornerStates: ScreenState[] = [
 ]
 
 const finishStates: ScreenState[] = [
-	{
-		name: 'finish-unframed',
-		async reach({ page }) {
-			await scanArtwork(page)
-			await waitForPreviews(page)
-		}
-	},
+	{ name: 'finish-unframed', reach: ({ page }) => openScanFinish(page) },
 	{
 		name: 'finish-signed',
-		async reach({ page }) {
+		settings: HANDHELD,
+		async reach({ page, touch }) {
 			await scanArtwork(page)
 			await selectFrame(page, 'Oak')
+			await toggleSignature(page)
+			await drawSignature({ page, touch })
+			await getSignatureBox(page).waitFor()
 			await waitForPreviews(page)
+			await touch.pinch(getScanPreview(page), { rotationDeg: -8 })
 		}
 	},
 	{
 		name: 'finish-menu',
 		async reach({ page }) {
-			await scanArtwork(page)
-			await waitForPreviews(page)
+			await openScanFinish(page)
 			await getButton(page, 'Scan options').tap()
 			await getButton(page, 'Finish later').waitFor()
+		}
+	},
+	{
+		name: 'finish-preview-failed',
+		async reach({ page }) {
+			await openScanFinish(page)
+			await page.evaluate(() => {
+				window.fakeServices.fileStorage.readBytes = () => Promise.reject(new Error('Read failed'))
+			})
+			await page.getByRole('radio', { name: 'Even light' }).tap()
+			await getButton(page, 'Try again').waitFor()
+		}
+	},
+	{
+		name: 'finish-saving',
+		async reach({ page, storage }) {
+			await openScanFinish(page)
+			await stallPhotoLibrary(page)
+			await getButton(page, 'Save to Photos').tap()
+			await expect.poll(() => storage.listFiles('scans/Underdraw')).toHaveLength(1)
+		}
+	},
+	{
+		name: 'finish-saved',
+		async reach({ page, storage }) {
+			await openScanFinish(page)
+			await saveScan(page, storage)
+			await page.getByRole('alert').waitFor({ state: 'hidden' })
+		}
+	},
+	{
+		name: 'finish-permission-refused',
+		settings: { photoLibraryPermission: 'blocked' },
+		isTransient: true,
+		async reach({ page }) {
+			await openScanFinish(page)
+			await getButton(page, 'Save to Photos').tap()
+			await getButton(page, 'Open settings').waitFor()
+		}
+	},
+	{
+		name: 'photo-missing',
+		async reach({ app, page, storage }) {
+			await photographArtwork(page)
+			await storage.deleteFile((await readScanRecord(storage)).rawUri)
+			await app.restart()
+			await continueScan(page)
+			await getButton(page, 'Scan again').waitFor()
 		}
 	}
 ]

@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 
+import { SignatureSheet } from '../../core/components/signature/SignatureSheet'
 import { showToast } from '../../core/components/toast/showToast'
 import { scanText } from '../../core/i18n/scanText'
 import { useServices } from '../../core/services/ServicesContext'
@@ -23,6 +24,7 @@ export function ScanFinishScreen() {
 		() => new ScanFinishModel(services, stores, capture.captureView, showToast)
 	)
 	const { request } = useSnapshot(capture)
+	const { isSignaturePadOpen } = useSnapshot(model)
 	const isExporting = useSnapshot(model.exporter).activity !== null
 
 	useEffect(() => model.attachScreen(), [model])
@@ -38,6 +40,7 @@ export function ScanFinishScreen() {
 						<FinishOptions scan={scan} model={model} />
 						<FinishActions exporter={model.exporter} isSaved={scan.outputUri !== null} />
 						{request && <ExportStage request={request} />}
+						{isSignaturePadOpen && <SignatureSheet onClose={model.closeSignaturePad} />}
 					</>
 				)
 			}

@@ -28,6 +28,7 @@ export function ContinueScanButton({ disabled }: { disabled: boolean }) {
 		>
 			<Image
 				source={{ uri: fileStorage.getUri(record.thumbnailUri) }}
+				recyclingKey={record.thumbnailUri}
 				accessibilityLabel=""
 				style={[styles.thumbnail, { borderColor: colors.text }]}
 			/>
