@@ -49,6 +49,8 @@ const styles = StyleSheet.create({
 		borderColor: LIGHT_THEME.colors.surface
 	},
 	disc: {
+		// A long press replaces the icon, and a touch whose target unmounts never reports its end.
+		pointerEvents: 'none',
 		flex: 1,
 		borderRadius: RADIUS.round,
 		backgroundColor: LIGHT_THEME.colors.surface,
