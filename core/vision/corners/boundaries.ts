@@ -8,21 +8,21 @@ import { getBrightness, sampleMeanColor, type Color } from './surfaceColor'
 const SURFACE_OFFSET_PX = 2.5
 /** Where the surfaces are sampled, as fractions of a segment's length. */
 const SAMPLE_FRACTIONS = [0.1, 0.26, 0.42, 0.58, 0.74, 0.9]
-/** In 8-bit levels. Strength saturates early, so that white paper on a light desk competes. */
-const HALF_STRENGTH_CONTRAST = 3
 /** A shadow keeps the hue of its surface: the two RGB vectors are nearly parallel. */
 const MIN_SHADOW_COLOR_COSINE = Math.cos(toRadians(6))
 /** Ambient light keeps a shadow above this fraction of the lit brightness; black paint is darker. */
 const MIN_SHADOW_BRIGHTNESS_RATIO = 0.3
 /** A smaller step is as likely to be white paper on a white desk. */
 const MAX_SHADOW_BRIGHTNESS_RATIO = 0.8
+/** Ranks a long, faint paper edge above dark print, and a short, clear one above wood grain. */
+const PROMINENCE_CONTRAST_EXPONENT = 0.75
 /** Bounds the cost of the later stages in a textured scene. */
 const MAX_BOUNDARY_COUNT = 200
 
 /** A segment, described by the surfaces on its two sides. */
 export type Boundary = Segment & {
-	/** 0 between equal colors, approaching 1 between clearly different ones. */
-	readonly strength: number
+	/** In 8-bit levels. */
+	readonly contrast: number
 	/** The side of `line` that looks like a shadow on the other: 1 right, -1 left, 0 neither. */
 	readonly shadowSide: number
 }
@@ -54,13 +54,12 @@ function measureBoundary(image: RgbaImage, segment: Segment): Boundary {
 		)
 	)
 	const contrast = computeContrast(left, right)
-	const strength = contrast / (contrast + HALF_STRENGTH_CONTRAST)
 	const shadowSide = Number(isShadowOf(right, left)) - Number(isShadowOf(left, right))
-	return { points, line, start, end, length, strength, shadowSide }
+	return { points, line, start, end, length, contrast, shadowSide }
 }
 
-export function getProminence({ length, strength }: Boundary): number {
-	return length * strength
+export function getProminence({ length, contrast }: Boundary): number {
+	return length * contrast ** PROMINENCE_CONTRAST_EXPONENT
 }
 
 /** Measures the surfaces beside each segment. Returns the most prominent boundary first. */

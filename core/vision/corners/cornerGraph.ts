@@ -2,7 +2,7 @@ import type { Point } from '../../geometry/point'
 import { toRadians } from '../../geometry/scalar'
 import type { Size } from '../../geometry/size'
 import { getAngleSine, getPosition, intersectLines } from './line'
-import { getSupportBefore, type SupportedLine } from './lineSupport'
+import { getTotalBefore, type SupportedLine } from './lineSupport'
 
 /** Perspective keeps a corner of a usable photo between 45 and 135 degrees. */
 const MIN_CORNER_SINE = Math.sin(toRadians(45))
@@ -12,10 +12,10 @@ const MAX_CORNER_OUTSET = 0.08
 const MIN_SIDE_LENGTH_PX = 26
 /** A side may be mostly hidden, but not absent. */
 const MIN_SIDE_SCORE = 0.2
-/** A sheet's edge ends at its corners. Support in this range beyond a corner counts against it. */
+/** A sheet's edge ends at its corners. Contrast in this range beyond a corner counts against it. */
 const OVERSHOOT_START_PX = 3
 const OVERSHOOT_END_PX = 19
-/** What a side loses at each corner where its edge continues at full strength. */
+/** What a side loses at each corner where its edge continues with the side's own contrast. */
 const OVERSHOOT_PENALTY = 0.25
 
 export type Side = {
@@ -29,7 +29,9 @@ type Endpoint = {
 	readonly line: SupportedLine
 	readonly position: number
 	readonly supportBefore: number
-	readonly penalty: number
+	readonly contrastBefore: number
+	/** Mean contrast of the line beyond the corner, in 8-bit levels. */
+	readonly overshootContrast: number
 }
 
 /** A clockwise turn from one line to another. */
@@ -44,12 +46,16 @@ export type Corner = {
 /** `overshootSign` is 1 if the side ends at `point`, and -1 if it starts there. */
 function createEndpoint(line: SupportedLine, point: Point, overshootSign: number): Endpoint {
 	const position = getPosition(line, point)
-	const overshoot = Math.abs(
-		getSupportBefore(line, position + overshootSign * OVERSHOOT_END_PX) -
-			getSupportBefore(line, position + overshootSign * OVERSHOOT_START_PX)
-	)
-	const penalty = (OVERSHOOT_PENALTY * overshoot) / (OVERSHOOT_END_PX - OVERSHOOT_START_PX)
-	return { line, position, supportBefore: getSupportBefore(line, position), penalty }
+	const overshoot =
+		getTotalBefore(line.cumulativeContrast, position + overshootSign * OVERSHOOT_END_PX) -
+		getTotalBefore(line.cumulativeContrast, position + overshootSign * OVERSHOOT_START_PX)
+	return {
+		line,
+		position,
+		supportBefore: getTotalBefore(line.cumulativeSupport, position),
+		contrastBefore: getTotalBefore(line.cumulativeContrast, position),
+		overshootContrast: Math.abs(overshoot) / (OVERSHOOT_END_PX - OVERSHOOT_START_PX)
+	}
 }
 
 function isNearImage({ x, y }: Point, { width, height }: Size): boolean {
@@ -74,14 +80,20 @@ function findEndCorners(
 	return corners
 }
 
-function connectCorners({ outgoing, sides }: Corner, endCorners: readonly Corner[]): void {
+function scoreSide(start: Endpoint, end: Endpoint): number {
+	const length = end.position - start.position
+	const support = (end.supportBefore - start.supportBefore) / length
+	if (length < MIN_SIDE_LENGTH_PX || support < MIN_SIDE_SCORE) return 0
+	const contrast = (end.contrastBefore - start.contrastBefore) / length
+	const overshoot =
+		Math.min(1, start.overshootContrast / contrast) + Math.min(1, end.overshootContrast / contrast)
+	return support - OVERSHOOT_PENALTY * overshoot
+}
+
+function connectCorners(start: Corner, endCorners: readonly Corner[]): void {
 	for (const end of endCorners) {
-		const { incoming } = end
-		const length = incoming.position - outgoing.position
-		if (length < MIN_SIDE_LENGTH_PX) continue
-		const meanSupport = (incoming.supportBefore - outgoing.supportBefore) / length
-		const score = meanSupport - outgoing.penalty - incoming.penalty
-		if (score >= MIN_SIDE_SCORE) sides.set(end.outgoing.line, { score, end })
+		const score = scoreSide(start.outgoing, end.incoming)
+		if (score >= MIN_SIDE_SCORE) start.sides.set(end.outgoing.line, { score, end })
 	}
 }
 

@@ -1,12 +1,29 @@
 import { getDistance, interpolatePoints, type Point } from '../../geometry/point'
 import { mapQuad, type Quad } from '../../geometry/quad'
 import type { RgbaImage } from '../rgbaImage'
-import { sampleEdgeProfile } from './edgeProfile'
 import { createLine, fitLine, getPointAt, intersectLines, type Line } from './line'
+import { getByteIndex } from './surfaceColor'
 
+/** Profiles across each half of a side: enough to outvote a finger or a line of print. */
 const PROFILE_COUNT = 14
 /** In 8-bit levels. Responses saturate, so that dark print cannot outvote a faint paper edge. */
 const HALF_RESPONSE_CONTRAST = 12
+
+/** Returns the contrast across `line`, in 8-bit levels, at each offset within `radiusPx`. */
+function sampleEdgeProfile(image: RgbaImage, line: Line, position: number, radiusPx: number) {
+	const { data } = image
+	const byteIndices: number[] = []
+	for (let offset = -radiusPx - 1; offset <= radiusPx + 1; offset++) {
+		byteIndices.push(getByteIndex(image, getPointAt(line, position, offset)))
+	}
+	return byteIndices.slice(2).map((next, index) => {
+		const previous = byteIndices[index]
+		const red = data[next] - data[previous]
+		const green = data[next + 1] - data[previous + 1]
+		const blue = data[next + 2] - data[previous + 2]
+		return Math.sqrt((red * red + green * green + blue * blue) / 3)
+	})
+}
 
 /** Returns the index into each profile of the straight path with the highest total response. */
 function findStrongestPath(profiles: readonly number[][]): number[] {

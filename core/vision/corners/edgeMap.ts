@@ -1,5 +1,4 @@
 import type { Point } from '../../geometry/point'
-import type { Size } from '../../geometry/size'
 import type { RgbaImage } from '../rgbaImage'
 
 /** In 8-bit levels: just above the sensor and JPEG noise that remains after downscaling. */
@@ -9,17 +8,16 @@ const PLANE_GAIN = 4
 /** The Sobel operator's response to a step of one level. */
 const SOBEL_GAIN = 4
 
-export type EdgePoint = Point & {
-	readonly pixelIndex: number
-	/** Unit normal of the edge. Its sign is arbitrary. */
-	readonly normalX: number
-	readonly normalY: number
-}
-
-export type EdgeMap = Size & {
-	readonly points: readonly EdgePoint[]
-	/** For each pixel, its index in `points`, or -1. */
-	readonly pointIndices: Int32Array
+/** Each array has one element per pixel, in row-major order. */
+export type EdgeMap = {
+	readonly width: number
+	/** The sign of a gradient is arbitrary, because neighbors may use different color planes. */
+	readonly gradientsX: Int16Array
+	readonly gradientsY: Int16Array
+	/** Squared gradient magnitudes. */
+	readonly energies: Int32Array
+	/** 1 where the energy peaks across an edge. It is 0 along the image border. */
+	readonly mask: Uint8Array
 }
 
 /** Returns the luminance, red-green and yellow-blue planes, in 8-bit levels times `PLANE_GAIN`. */
@@ -67,35 +65,34 @@ function computeGradients(image: RgbaImage) {
 	return { gradientsX, gradientsY, energies }
 }
 
-/** Finds the gradient's local maxima across each edge, with subpixel positions. */
+function isVerticalEdge({ gradientsX, energies }: EdgeMap, index: number): boolean {
+	return 2 * gradientsX[index] * gradientsX[index] > energies[index]
+}
+
+/** Finds edges one pixel wide, by non-maximum suppression of the color gradient. */
 export function detectEdges(image: RgbaImage): EdgeMap {
 	const { width, height } = image
-	const { gradientsX, gradientsY, energies } = computeGradients(image)
+	const edges = { ...computeGradients(image), width, mask: new Uint8Array(width * height) }
+	const { energies, mask } = edges
 	const minEnergy = (PLANE_GAIN * SOBEL_GAIN * MIN_EDGE_CONTRAST) ** 2
-	const points: EdgePoint[] = []
-	const pointIndices = new Int32Array(width * height).fill(-1)
-	for (let y = 1; y < height - 1; y++) {
-		for (let x = 1; x < width - 1; x++) {
-			const pixelIndex = y * width + x
-			const energy = energies[pixelIndex]
-			if (energy < minEnergy) continue
-			const gradientX = gradientsX[pixelIndex]
-			const isVertical = 2 * gradientX * gradientX > energy
-			const stride = isVertical ? 1 : width
-			const previous = energies[pixelIndex - stride]
-			const next = energies[pixelIndex + stride]
-			if (energy <= previous || energy < next) continue
-			const peakOffset = (next - previous) / (2 * (2 * energy - previous - next))
-			const magnitude = Math.sqrt(energy)
-			pointIndices[pixelIndex] = points.length
-			points.push({
-				x: x + 0.5 + (isVertical ? peakOffset : 0),
-				y: y + 0.5 + (isVertical ? 0 : peakOffset),
-				pixelIndex,
-				normalX: gradientX / magnitude,
-				normalY: gradientsY[pixelIndex] / magnitude
-			})
-		}
+	for (let index = 0; index < width * height; index++) {
+		const energy = energies[index]
+		if (energy < minEnergy) continue
+		const stride = isVerticalEdge(edges, index) ? 1 : width
+		if (energy > energies[index - stride] && energy >= energies[index + stride]) mask[index] = 1
 	}
-	return { width, height, points, pointIndices }
+	return edges
+}
+
+/** Returns the subpixel position of the edge pixel at `index`, from a parabola through its peak. */
+export function getEdgePoint(edges: EdgeMap, index: number): Point {
+	const { width, energies } = edges
+	const isVertical = isVerticalEdge(edges, index)
+	const stride = isVertical ? 1 : width
+	const previous = energies[index - stride]
+	const next = energies[index + stride]
+	const peakOffset = (next - previous) / (2 * (2 * energies[index] - previous - next))
+	const x = (index % width) + 0.5
+	const y = Math.floor(index / width) + 0.5
+	return isVertical ? { x: x + peakOffset, y } : { x, y: y + peakOffset }
 }

@@ -11,10 +11,10 @@ import { measureLineSupport } from './lineSupport'
 import { findBestQuad } from './quadSearch'
 import { findSegments } from './segments'
 
-/** Accidental quads in furniture and texture score below this; a clear sheet scores about 0.7. */
-const MIN_SHEET_SCORE = 0.38
+/** Accidental quads in furniture and texture rarely exceed this; a clear sheet scores about 0.7. */
+const MIN_SHEET_SCORE = 0.42
 /** To replace the quad around it, a sheet must be clearer than a light shape in a painting. */
-const MIN_NESTED_SHEET_SCORE = 0.5
+const MIN_NESTED_SHEET_SCORE = 0.52
 /** How far a side may move during refinement, in pixels of the search image. */
 const REFINEMENT_RADIUS_PX = 2.5
 

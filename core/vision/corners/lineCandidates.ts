@@ -5,8 +5,10 @@ import { fitLine, getAngleSine, getOffset, getPosition, type Line } from './line
 
 /** Bounds the quad search, whose cost is quartic. */
 const MAX_LINE_COUNT = 32
+/** Leaves room for the other directions when wood grain or stripes fill the image. */
+const MAX_PARALLEL_LINE_COUNT = 12
 /** The angle of a short segment is uncertain by about this much. */
-const MAX_MERGE_ANGLE_SINE = Math.sin(toRadians(10))
+const MAX_PARALLEL_SINE = Math.sin(toRadians(10))
 /** Small enough to keep the two edges of a thin frame apart. */
 const MAX_MERGE_OFFSET_PX = 1.5
 /** Extra offset per pixel along the line: paper bends, and a fitted angle is inexact. */
@@ -14,8 +16,12 @@ const MERGE_OFFSET_SLOPE = 0.015
 
 type CollinearGroup = { line: Line; points: readonly Point[]; prominence: number }
 
+function isParallel(first: Line, second: Line): boolean {
+	return Math.abs(getAngleSine(first, second)) <= MAX_PARALLEL_SINE
+}
+
 function isCollinear(line: Line, boundary: Boundary): boolean {
-	if (Math.abs(getAngleSine(line, boundary.line)) > MAX_MERGE_ANGLE_SINE) return false
+	if (!isParallel(line, boundary.line)) return false
 	const distance = Math.abs(getPosition(line, boundary.line.origin))
 	const tolerance = MAX_MERGE_OFFSET_PX + MERGE_OFFSET_SLOPE * distance
 	return (
@@ -24,11 +30,7 @@ function isCollinear(line: Line, boundary: Boundary): boolean {
 	)
 }
 
-/**
- * Merges collinear boundaries across gaps and returns the most prominent lines. `boundaries` must
- * be sorted by descending prominence, so that the most reliable one starts each line.
- */
-export function findLineCandidates(boundaries: readonly Boundary[]): Line[] {
+function groupCollinearBoundaries(boundaries: readonly Boundary[]): CollinearGroup[] {
 	const groups: CollinearGroup[] = []
 	for (const boundary of boundaries) {
 		const prominence = getProminence(boundary)
@@ -41,8 +43,19 @@ export function findLineCandidates(boundaries: readonly Boundary[]): Line[] {
 			groups.push({ line: boundary.line, points: boundary.points, prominence })
 		}
 	}
-	return groups
-		.sort((first, second) => second.prominence - first.prominence)
-		.slice(0, MAX_LINE_COUNT)
-		.map(group => group.line)
+	return groups.sort((first, second) => second.prominence - first.prominence)
+}
+
+/**
+ * Merges collinear boundaries across gaps and returns the most prominent lines. `boundaries` must
+ * be sorted by descending prominence, so that the most reliable one starts each line.
+ */
+export function findLineCandidates(boundaries: readonly Boundary[]): Line[] {
+	const lines: Line[] = []
+	for (const { line } of groupCollinearBoundaries(boundaries)) {
+		const parallelCount = lines.filter(other => isParallel(line, other)).length
+		if (parallelCount < MAX_PARALLEL_LINE_COUNT) lines.push(line)
+		if (lines.length === MAX_LINE_COUNT) break
+	}
+	return lines
 }

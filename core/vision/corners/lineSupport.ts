@@ -7,14 +7,23 @@ const MAX_SUPPORT_ANGLE_SINE = Math.sin(toRadians(15))
 /** Support falls linearly between these two distances from the line. */
 const FULL_SUPPORT_OFFSET_PX = 1.5
 const MAX_SUPPORT_OFFSET_PX = 3.5
+/** In 8-bit levels. Support saturates early, so that white paper on a light desk competes. */
+const HALF_SUPPORT_CONTRAST = 3
 /** Prefers a canvas to the outline of its shadow, yet still finds a gray sheet on a white desk. */
 const SHADOW_SUPPORT_FACTOR = 0.6
 
-/** A line as a side of a clockwise quad: the sheet is on its right. */
+/**
+ * A line as a side of a clockwise quad: the sheet is on its right. Element n of each array is a
+ * total from position 0 to n; no boundary lies outside that range.
+ */
 export type SupportedLine = Line & {
-	/** Element n is the total support from position 0 to n. There is none outside that range. */
+	/** A pixel of clear boundary adds nearly 1. */
 	readonly cumulativeSupport: Float32Array
+	readonly cumulativeContrast: Float32Array
 }
+
+/** One element per pixel along a line. */
+type LineProfile = { readonly supports: Float32Array; readonly contrasts: Float32Array }
 
 function isAlongLine(line: Line, { line: boundaryLine, start, end }: Boundary): boolean {
 	if (Math.abs(getAngleSine(line, boundaryLine)) > MAX_SUPPORT_ANGLE_SINE) return false
@@ -30,10 +39,10 @@ function hasShadowOnRight({ direction }: Line, { line, shadowSide }: Boundary): 
 	return shadowSide * (direction.x * line.direction.x + direction.y * line.direction.y) > 0
 }
 
-/** Raises `support`, which has one element per pixel of `line`, where `boundary` runs along it. */
-function addSupport(support: Float32Array, line: Line, boundary: Boundary): void {
-	const strength =
-		boundary.strength * (hasShadowOnRight(line, boundary) ? SHADOW_SUPPORT_FACTOR : 1)
+/** Writes `boundary` into the profile of `line` wherever it gives the most support so far. */
+function addBoundary({ supports, contrasts }: LineProfile, line: Line, boundary: Boundary): void {
+	const shadowFactor = hasShadowOnRight(line, boundary) ? SHADOW_SUPPORT_FACTOR : 1
+	const strength = (shadowFactor * boundary.contrast) / (boundary.contrast + HALF_SUPPORT_CONTRAST)
 	const start = getPosition(line, boundary.start)
 	const end = getPosition(line, boundary.end)
 	const startOffset = getOffset(line, boundary.start)
@@ -43,9 +52,18 @@ function addSupport(support: Float32Array, line: Line, boundary: Boundary): void
 		const offset = Math.abs(startOffset + slope * (position - start))
 		const proximity =
 			(MAX_SUPPORT_OFFSET_PX - offset) / (MAX_SUPPORT_OFFSET_PX - FULL_SUPPORT_OFFSET_PX)
-		const value = proximity < 1 ? strength * proximity : strength
-		if (value > support[position]) support[position] = value
+		const support = strength * Math.min(1, proximity)
+		if (support > supports[position]) {
+			supports[position] = support
+			contrasts[position] = shadowFactor * boundary.contrast
+		}
 	}
+}
+
+function accumulateInPlace(values: Float32Array): Float32Array {
+	const { length } = values
+	for (let index = 1; index < length; index++) values[index] += values[index - 1]
+	return values
 }
 
 function createSupportedLine(candidate: Line, boundaries: readonly Boundary[]): SupportedLine {
@@ -55,10 +73,15 @@ function createSupportedLine(candidate: Line, boundaries: readonly Boundary[]): 
 	])
 	const minPosition = Math.min(0, ...positions) - 1
 	const line = { origin: getPointAt(candidate, minPosition), direction: candidate.direction }
-	const support = new Float32Array(Math.ceil(Math.max(0, ...positions) - minPosition) + 1)
-	for (const boundary of boundaries) addSupport(support, line, boundary)
-	for (let index = 1; index < support.length; index++) support[index] += support[index - 1]
-	return { origin: line.origin, direction: line.direction, cumulativeSupport: support }
+	const length = Math.ceil(Math.max(0, ...positions) - minPosition) + 1
+	const profile = { supports: new Float32Array(length), contrasts: new Float32Array(length) }
+	for (const boundary of boundaries) addBoundary(profile, line, boundary)
+	return {
+		origin: line.origin,
+		direction: line.direction,
+		cumulativeSupport: accumulateInPlace(profile.supports),
+		cumulativeContrast: accumulateInPlace(profile.contrasts)
+	}
 }
 
 /** Returns `line` in both directions, each with the support that `boundaries` give it. */
@@ -67,7 +90,7 @@ export function measureLineSupport(line: Line, boundaries: readonly Boundary[]):
 	return [line, reverseLine(line)].map(candidate => createSupportedLine(candidate, nearBoundaries))
 }
 
-/** Returns the total support of `line` before `position`. A pixel of clear boundary adds 1. */
-export function getSupportBefore({ cumulativeSupport }: SupportedLine, position: number): number {
-	return cumulativeSupport[clampValue(Math.round(position), 0, cumulativeSupport.length - 1)]
+/** Reads a cumulative array of a `SupportedLine` at any `position`. */
+export function getTotalBefore(cumulative: Float32Array, position: number): number {
+	return cumulative[clampValue(Math.round(position), 0, cumulative.length - 1)]
 }

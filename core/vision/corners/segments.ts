@@ -1,10 +1,11 @@
 import { getDistance, type Point } from '../../geometry/point'
 import { toRadians } from '../../geometry/scalar'
-import type { EdgeMap, EdgePoint } from './edgeMap'
+import { getEdgePoint, type EdgeMap } from './edgeMap'
 import { createLine, fitLine, getOffset, getPosition, type Line } from './line'
 
-/** Neighboring edge points belong to one chain if their normals agree within 22.5 degrees. */
-const MIN_NORMAL_COSINE = Math.cos(toRadians(22.5))
+/** How far a pixel's direction may differ from its chain's. Texture beside an edge deflects it. */
+const MAX_DEFLECTION_DEG = 45
+const MIN_SQUARED_COSINE = Math.cos(toRadians(MAX_DEFLECTION_DEG)) ** 2
 /** Shorter chains are mostly texture and text. */
 const MIN_SEGMENT_POINT_COUNT = 8
 /** A chain that leaves its chord by more than this is split. */
@@ -18,33 +19,39 @@ export type Segment = {
 	readonly length: number
 }
 
-/** Collects the unvisited edge points that connect to `seedIndex` and share its direction. */
-function growChain(edges: EdgeMap, seedIndex: number, visited: Uint8Array): EdgePoint[] {
-	const { width, points, pointIndices } = edges
-	const chain = [points[seedIndex]]
-	let sumX = chain[0].normalX
-	let sumY = chain[0].normalY
-	visited[seedIndex] = 1
-	for (let chainIndex = 0; chainIndex < chain.length; chainIndex++) {
-		const { pixelIndex } = chain[chainIndex]
-		const sumLength = Math.sqrt(sumX * sumX + sumY * sumY)
-		const meanX = sumX / sumLength
-		const meanY = sumY / sumLength
-		for (let row = pixelIndex - width; row <= pixelIndex + width; row += width) {
-			for (let neighbor = row - 1; neighbor <= row + 1; neighbor++) {
-				const pointIndex = pointIndices[neighbor]
-				if (pointIndex < 0 || visited[pointIndex]) continue
-				const point = points[pointIndex]
-				const cosine = point.normalX * meanX + point.normalY * meanY
-				if (Math.abs(cosine) < MIN_NORMAL_COSINE) continue
-				visited[pointIndex] = 1
-				chain.push(point)
-				sumX += cosine * point.normalX
-				sumY += cosine * point.normalY
-			}
+/**
+ * Walks along the edge from `seedIndex`, at each step to the strongest of the three pixels ahead
+ * that shares the chain's direction. Returns the visited indices and clears them from `remaining`.
+ * `heading` is 1 or -1, for the two ways along the edge.
+ */
+function traceEdge(edges: EdgeMap, seedIndex: number, heading: number, remaining: Uint8Array) {
+	const { width, gradientsX, gradientsY, energies } = edges
+	const chain: number[] = []
+	let tangentX = -heading * gradientsY[seedIndex]
+	let tangentY = heading * gradientsX[seedIndex]
+	let currentIndex = seedIndex
+	while (true) {
+		const isVertical = tangentY * tangentY > tangentX * tangentX
+		const aheadIndex =
+			currentIndex + (isVertical ? Math.sign(tangentY) * width : Math.sign(tangentX))
+		const stride = isVertical ? 1 : width
+		let bestEnergy = 0
+		let bestSign = 0
+		for (let index = aheadIndex - stride; index <= aheadIndex + stride; index += stride) {
+			if (!remaining[index] || energies[index] <= bestEnergy) continue
+			const alignment = gradientsX[index] * tangentY - gradientsY[index] * tangentX
+			const squaredLengths = energies[index] * (tangentX * tangentX + tangentY * tangentY)
+			if (alignment * alignment < MIN_SQUARED_COSINE * squaredLengths) continue
+			currentIndex = index
+			bestEnergy = energies[index]
+			bestSign = Math.sign(alignment)
 		}
+		if (bestEnergy === 0) return chain
+		remaining[currentIndex] = 0
+		chain.push(currentIndex)
+		tangentX -= bestSign * gradientsY[currentIndex]
+		tangentY += bestSign * gradientsX[currentIndex]
 	}
-	return chain
 }
 
 /** Splits ordered `points` into straight segments with the Douglas-Peucker algorithm. */
@@ -62,17 +69,17 @@ function splitChain(points: readonly Point[]): Segment[] {
 	return [...splitChain(points.slice(0, splitIndex)), ...splitChain(points.slice(splitIndex))]
 }
 
-/** Links the points of `edges` into straight segments. */
+/** Links the pixels of `edges` into straight segments. */
 export function findSegments(edges: EdgeMap): Segment[] {
-	const visited = new Uint8Array(edges.points.length)
+	const remaining = edges.mask.slice()
 	const segments: Segment[] = []
-	for (let seedIndex = 0; seedIndex < visited.length; seedIndex++) {
-		if (visited[seedIndex]) continue
-		const chain = growChain(edges, seedIndex, visited)
+	for (let index = remaining.indexOf(1); index >= 0; index = remaining.indexOf(1, index)) {
+		remaining[index] = 0
+		const backward = traceEdge(edges, index, -1, remaining)
+		const chain = backward.reverse().concat(index, traceEdge(edges, index, 1, remaining))
 		if (chain.length < MIN_SEGMENT_POINT_COUNT) continue
-		const axis = fitLine(chain)
-		chain.sort((first, second) => getPosition(axis, first) - getPosition(axis, second))
-		segments.push(...splitChain(chain))
+		const points = chain.map(pixelIndex => getEdgePoint(edges, pixelIndex))
+		segments.push(...splitChain(points))
 	}
 	return segments
 }
