@@ -11,7 +11,7 @@ export const paywallText = {
 	},
 	plans: 'Plans',
 	planNames: { monthly: 'Monthly', yearly: 'Yearly' },
-	periods: { monthly: 'per month', yearly: 'per year' },
+	periods: { monthly: 'per\u00a0month', yearly: 'per\u00a0year' },
 	trial: (dayCount: number) => (dayCount === 1 ? '1 day free' : `${dayCount} days free`),
 	priceAfterTrial: (price: string) => `, then ${price}`,
 	priceWithoutTrial: (price: string) => `${price}, starting today`,
@@ -23,7 +23,7 @@ export const paywallText = {
 	privacy: 'Privacy',
 	loading: 'Contacting the store…',
 	checking: 'Checking your subscription…',
-	timedOut: 'The store hasn’t answered yet. We’ll tell you as soon as it does.',
+	timedOut: 'The store hasn’t answered yet. You’ll see the result as soon as it does.',
 	approvalPending: 'Your purchase is waiting for approval. Everything unlocks once it’s approved.',
 	problems: {
 		unreachable: {
@@ -44,7 +44,7 @@ export const paywallText = {
 		title: 'Subscription',
 		active: 'Active',
 		trial: 'Free trial',
-		unconfirmed: 'Not confirmed',
+		unconfirmed: 'Unconfirmed',
 		inactive: 'Not subscribed',
 		checking: 'Checking…',
 		manage: 'Manage',

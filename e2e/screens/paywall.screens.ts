@@ -111,7 +111,7 @@ export const screenStates: ScreenState[] = [
 		async reach({ app, page, storage }) {
 			await restartOffline({ app, storage }, 73)
 			await getButton(page, 'Settings').tap()
-			await page.getByText('Not confirmed').waitFor()
+			await page.getByText('Unconfirmed').waitFor()
 		}
 	}
 ]

@@ -18,6 +18,6 @@ export function HeaderIllustration() {
 }
 
 const styles = StyleSheet.create({
-	header: { flexGrow: 1, minHeight: 88, maxHeight: 480 },
+	header: { flexGrow: 1, minHeight: 72, maxHeight: 480 },
 	image: { position: 'absolute', top: 4, bottom: 4, left: '8%', right: '8%' }
 })
