@@ -22,6 +22,7 @@ import { cpuImageRenderer } from '../imageRenderer.fake'
 export const SHEET_RECT: Rect = { x: 130, y: 310, width: 460, height: 650 }
 export const DRAWING_RECT: Rect = { x: 180, y: 380, width: 360, height: 500 }
 
+const LIGHT_WOOD_COLOR = '#b9a487'
 const DESK_LINE_COUNT = 120
 const ARC_COUNT = 24
 const MAX_ARC_SIZE = 110
@@ -34,6 +35,7 @@ type TracingScene = {
 	readonly drawing?: Drawing
 	/** Moves the sheet, but not the desk. */
 	readonly sheetMotion?: Matrix3
+	readonly deskColor?: string
 	/** In camera coordinates. */
 	readonly handRect?: Rect
 	/** From 0 (black) to 1. */
@@ -66,10 +68,9 @@ export function createArcDrawing(
 	}
 }
 
-/** Light wood, whose thin dark lines resemble pencil strokes. */
-const drawDesk: Drawing = (canvas, paint) => {
+/** Thin dark lines that resemble pencil strokes. */
+const drawWoodGrain: Drawing = (canvas, paint) => {
 	const getRandom = createRandomGenerator(0)
-	canvas.clear(Skia.Color('#b9a487'))
 	paint.setColor(Skia.Color('#7d6a50'))
 	for (let index = 0; index < DESK_LINE_COUNT; index++) {
 		const x = getRandom() * CAMERA_SIZE.width
@@ -83,6 +84,7 @@ export function renderTracingScene(scene: TracingScene): SkImage {
 	const {
 		drawing,
 		sheetMotion = IDENTITY_MATRIX,
+		deskColor = LIGHT_WOOD_COLOR,
 		handRect,
 		brightness = 1,
 		pixelsPerUnit = 1
@@ -97,7 +99,8 @@ export function renderTracingScene(scene: TracingScene): SkImage {
 		strokePaint.setStyle(PaintStyle.Stroke)
 		strokePaint.setStrokeWidth(2)
 		canvas.scale(pixelsPerUnit, pixelsPerUnit)
-		drawDesk(canvas, strokePaint)
+		canvas.clear(Skia.Color(deskColor))
+		drawWoodGrain(canvas, strokePaint)
 
 		canvas.save()
 		canvas.concat(sheetMotion)

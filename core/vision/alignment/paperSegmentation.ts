@@ -16,6 +16,8 @@ import { computeCentroid, selectEvenly } from './pointSets'
 const MIN_SHADOW_BRIGHTNESS = 0.5
 /** In (red - green) / green. Skin and wood are redder than paper by more than this. */
 const MAX_REDNESS_DIFFERENCE = 0.1
+/** In HSV. White paper under a warm lamp reaches about 0.3; most wood and mats exceed this. */
+const MAX_PAPER_SATURATION = 0.45
 const COLOR_SAMPLE_COUNT = 200
 
 export type Paper = {
@@ -25,6 +27,14 @@ export type Paper = {
 	readonly visibleMask: CellMask
 	/** A point on the sheet. */
 	readonly center: Point
+}
+
+function measureSaturation({ data }: RgbaImage, surface: number[]): number {
+	const saturations = selectEvenly(surface, COLOR_SAMPLE_COUNT).map(cellIndex => {
+		const channels = data.subarray(4 * cellIndex, 4 * cellIndex + 3)
+		return 1 - Math.min(...channels) / Math.max(...channels)
+	})
+	return computeMedian(saturations)
 }
 
 function removeOccluders({ data }: RgbaImage, surface: number[], mask: CellMask): CellMask {
@@ -45,6 +55,7 @@ export function segmentPaper(background: RgbaImage, region: Quad): Paper | null 
 	const surface = findPaperSurface(background, regionMask)
 	const regionCells = surface.filter(cellIndex => regionMask.flags[cellIndex])
 	if (regionCells.length === 0) return null
+	if (measureSaturation(background, surface) > MAX_PAPER_SATURATION) return null
 
 	const blankMask = createCellMask(background, surface)
 	return {

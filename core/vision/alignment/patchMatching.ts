@@ -34,7 +34,7 @@ export type Patch = {
 	readonly derivatives: readonly number[][]
 }
 
-export type PatchMatch = {
+type PatchMatch = {
 	/** The normalized cross-correlation, from -1 to 1. */
 	readonly correlation: number
 	readonly constraints: readonly Constraint[]

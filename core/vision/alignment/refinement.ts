@@ -1,4 +1,3 @@
-import type { Matrix3 } from '../../geometry/matrix'
 import type { Quad } from '../../geometry/quad'
 import { computeMedian } from '../statistics'
 import type { EdgeMatch } from './edgeMatching'

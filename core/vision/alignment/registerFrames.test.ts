@@ -181,6 +181,14 @@ describe('declines', () => {
 		expect(result).toEqual({ status: 'declined', reason: 'tooFewFeatures' })
 	})
 
+	test('an anchor that shows only a wooden desk', async () => {
+		const emptyDesk = { deskColor: '#d09858', sheetMotion: createTranslation(2000, 0) }
+
+		const result = await registerScenes(emptyDesk, emptyDesk)
+
+		expect(result).toEqual({ status: 'declined', reason: 'tooFewFeatures' })
+	})
+
 	test('a dark frame', async () => {
 		const result = await registerScenes({ drawing }, { drawing, brightness: 0.1 })
 

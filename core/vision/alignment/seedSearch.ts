@@ -11,7 +11,9 @@ import { projectStrokePoint, type StrokePoint } from './strokePoint'
 const SEED_RADIUS_PX = 56
 /** The spacing of the neighborhoods, which overlap slightly. */
 const TILE_PX = 96
+/** Enough that some neighborhoods stay visible beside a hand. */
 const MAX_SEED_COUNT = 12
+/** About 30 px of line; less matches anywhere. */
 const MIN_TILE_POINT_COUNT = 16
 const MAX_VOTER_COUNT = 32
 /** Bounds the time on a dense drawing. */
@@ -20,6 +22,7 @@ const MAX_TARGET_COUNT = 3000
 const MAX_DISPLACEMENT_PX = 160
 const BIN_PX = 5
 const AXIS_BIN_COUNT = (2 * MAX_DISPLACEMENT_PX) / BIN_PX
+/** Half a step moves the rim of a neighborhood by half a bin. The first entry wins a tie. */
 const ROTATIONS_DEG = [0, -5, 5, -10, 10]
 /** A voter pairs with the targets in its own and both adjacent bins: within about 13 degrees. */
 const DIRECTION_BIN_COUNT = 20
