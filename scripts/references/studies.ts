@@ -25,7 +25,7 @@ import { createVector } from './raytracer/vector'
 
 const WALL_DISTANCE = 2.4
 
-function createBackdrop(tableColor = '#B4B2AE', wallColor = '#87888C'): Surface[] {
+function createBackdrop(tableColor = '#B4B2AE', wallColor = '#696A6F'): Surface[] {
 	return [
 		createPlane(createVector(0, 1, 0), 0, createMaterial(tableColor)),
 		createPlane(createVector(0, 0, 1), -WALL_DISTANCE, createMaterial(wallColor))

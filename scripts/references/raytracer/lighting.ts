@@ -26,13 +26,19 @@ const BEAM_RADIUS = 2.7
 const AMBIENT_COLOR = createVector(0.055, 0.062, 0.078)
 
 /** Returns true if the point of the lamp that `sample` selects is visible from `hit`. */
-export function isLit(scene: Surface[], { point, normal }: Hit, sample: Sample): boolean {
+function isLit(scene: Surface[], { point, normal }: Hit, sample: Sample): boolean {
 	const radius = LIGHT_RADIUS_RAD * Math.sqrt(sample[0])
 	const angleRad = 2 * Math.PI * sample[1]
 	const shifted = addScaled(LIGHT_DIRECTION, LIGHT_AXES.right, radius * Math.cos(angleRad))
 	const direction = normalizeVector(addScaled(shifted, LIGHT_AXES.up, radius * Math.sin(angleRad)))
 	if (getDotProduct(normal, direction) <= 0) return false
 	return scene.every(surface => surface.intersectRay(point, direction) === Infinity)
+}
+
+/** Estimates the visible share of the lamp from two opposite points, whose errors cancel. */
+export function sampleVisibility(scene: Surface[], hit: Hit, sample: Sample): number {
+	const oppositeSample: Sample = [sample[0], sample[1] + 0.5]
+	return (Number(isLit(scene, hit, sample)) + Number(isLit(scene, hit, oppositeSample))) / 2
 }
 
 /** Returns the light of the lamp at `hit`, without shadows. */

@@ -1,5 +1,11 @@
 import { denoiseValues } from './denoise'
-import { getDirectLight, getHighlight, isLit, sampleIndirectLight, type Sample } from './lighting'
+import {
+	getDirectLight,
+	getHighlight,
+	sampleIndirectLight,
+	sampleVisibility,
+	type Sample
+} from './lighting'
 import { DISPLAY_GAMMA } from './material'
 import { findNearestHit, type Surface } from './scene'
 import {
@@ -23,7 +29,7 @@ const BOUNCE_COUNT = 2
  * shadows keep their edges; reflected light varies slowly and takes a larger tile.
  */
 const SHADOW_TILE_SIZE_PX = 9
-const SHADOW_FILTER_STEPS_PX = [1, 3, 1, 2]
+const SHADOW_FILTER_STEPS_PX = [1, 3, 1, 2, 3]
 const INDIRECT_TILE_SIZE_PX = 27
 const INDIRECT_FILTER_STEPS_PX = [1, 3, 9, 1, 2, 5]
 const DITHER_MATRIX = [
@@ -91,7 +97,7 @@ function traceBuffers(scene: Surface[], sizePx: number) {
 			sampleIndirectLight(scene, hit, bounceSample, BOUNCE_COUNT)
 		)
 		buffers.highlight[index] = getHighlight(hit, viewDirection)
-		buffers.visibility[index] = isLit(scene, hit, shadowSample) ? 1 : 0
+		buffers.visibility[index] = sampleVisibility(scene, hit, shadowSample)
 	}
 	return buffers
 }
