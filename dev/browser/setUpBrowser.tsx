@@ -1,5 +1,5 @@
 import { createRoot } from 'react-dom/client'
-import { AppState } from 'react-native'
+import { AppState, TextInput } from 'react-native'
 
 import { assembleFakeServices, type FakeDisk, type FakeServices } from '../createFakeServices'
 import { FakeSettingsStore, NEW_INSTALL_SETTINGS, type FakeSettings } from '../FakeSettingsStore'
@@ -58,6 +58,8 @@ export async function setUpBrowser(): Promise<FakeServices> {
 	AppState.addEventListener('change', state => {
 		if (state !== 'active') services.camera.stopRecording()
 	})
+	// The bottom sheet's text field calls this React Native function, which react-native-web lacks.
+	Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement })
 	window.fakeServices = services
 	window.stopPersistence = () => database.close()
 	mountDevPanel(services)

@@ -105,3 +105,8 @@ body {
 		max-height: 220px;
 	}
 }
+
+/* A drag on a slider would start a browser scroll, during which touch moves are dropped. */
+[role='slider'] {
+	touch-action: none;
+}
