@@ -4,13 +4,25 @@ import { SHEET_HANDLE_HEIGHT } from '../../../core/components/SheetHandle'
 import { useIsShortWindow } from '../../../core/hooks/useIsShortWindow'
 
 // With these sizes, in points, the expanded panel takes at most 40% of a phone's height.
-const REGULAR = { controlsHeight: 100, tabsHeight: 60, actionsHeight: 94, shutterSize: 64 }
-const COMPACT = { controlsHeight: 88, tabsHeight: 44, actionsHeight: 66, shutterSize: 46 }
+const REGULAR = {
+	controlsHeight: 100,
+	tabsHeight: 60,
+	actionsHeight: 94,
+	shutterSize: 64,
+	minBottomPadding: 12
+}
+const COMPACT = {
+	controlsHeight: 88,
+	tabsHeight: 44,
+	actionsHeight: 66,
+	shutterSize: 46,
+	minBottomPadding: 4
+}
 
 export function usePanelLayout() {
 	const insets = useSafeAreaInsets()
 	const sizes = useIsShortWindow() ? COMPACT : REGULAR
-	const bottomPadding = Math.max(insets.bottom, 4)
+	const bottomPadding = Math.max(insets.bottom, sizes.minBottomPadding)
 	return {
 		...sizes,
 		bottomPadding,
