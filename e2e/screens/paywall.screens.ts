@@ -51,7 +51,7 @@ export const screenStates: ScreenState[] = [
 	{ name: 'trial', ...createOpenedState({}, '7 days free') },
 	{ name: 'no-trial', ...createOpenedState({ trialEligible: false }, 'starting today') },
 	{ name: 'long-prices', ...createOpenedState(LONG_PRICES, '7 days free') },
-	{ name: 'unreachable', ...createOpenedState({ billingOutcome: 'unreachable' }, 'Try again') },
+	{ name: 'unreachable', ...createOpenedState({ billingOutcome: 'unreachable' }, 'Can’t reach') },
 	{ name: 'unavailable', ...createOpenedState({ billingOutcome: 'unavailable' }, 'Go back') },
 	{
 		name: 'loading',
