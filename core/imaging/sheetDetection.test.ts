@@ -135,6 +135,16 @@ test('finds a small blank sheet on wood grain', async () => {
 	expectCorners(corners, polygon)
 })
 
+test('does not extend a sheet along wood grain to a pencil', async () => {
+	const polygon = createRect(120, 110, 110, 150)
+	const grain = { color: '#a06d44', polygon: createRect(120, 0, 110, 380) }
+	const pencil = { color: '#1f513f', polygon: createRect(112, 380, 126, 9) }
+
+	const corners = await detectInScene([DESK, grain, pencil, { ...SHEET, polygon }])
+
+	expectCorners(corners, polygon)
+})
+
 test('prefers a sheet to the cutting mat under it', async () => {
 	const corners = await detectInScene([DESK, ...createCuttingMat(), SHEET])
 

@@ -4,13 +4,13 @@ import { getPointAt, getPosition } from './line'
 import type { Segment } from './segments'
 import { getBrightness, sampleMeanColor, type Color } from './surfaceColor'
 
-/** Far enough from an edge to step over a thin line such as wood grain, grout or a pencil stroke. */
+/** Far enough from an edge to step over a thin line: wood grain, grout or a pencil stroke. */
 const SURFACE_OFFSET_PX = 2.5
 /** Where the surfaces are sampled, as fractions of a segment's length. */
 const SAMPLE_FRACTIONS = [0.1, 0.26, 0.42, 0.58, 0.74, 0.9]
 /** A shadow keeps the hue of its surface: the two RGB vectors are nearly parallel. */
 const MIN_SHADOW_COLOR_COSINE = Math.cos(toRadians(6))
-/** Ambient light keeps a shadow above this fraction of the lit brightness; black paint is darker. */
+/** Ambient light keeps a shadow above this fraction of the lit surface; black paint is darker. */
 const MIN_SHADOW_BRIGHTNESS_RATIO = 0.3
 /** A smaller step is as likely to be white paper on a white desk. */
 const MAX_SHADOW_BRIGHTNESS_RATIO = 0.8
@@ -23,6 +23,8 @@ const MAX_BOUNDARY_COUNT = 200
 export type Boundary = Segment & {
 	/** In 8-bit levels. */
 	readonly contrast: number
+	/** Length weighted by contrast. */
+	readonly prominence: number
 	/** The side of `line` that looks like a shadow on the other: 1 right, -1 left, 0 neither. */
 	readonly shadowSide: number
 }
@@ -54,18 +56,15 @@ function measureBoundary(image: RgbaImage, segment: Segment): Boundary {
 		)
 	)
 	const contrast = computeContrast(left, right)
+	const prominence = length * contrast ** PROMINENCE_CONTRAST_EXPONENT
 	const shadowSide = Number(isShadowOf(right, left)) - Number(isShadowOf(left, right))
-	return { points, line, start, end, length, contrast, shadowSide }
-}
-
-export function getProminence({ length, contrast }: Boundary): number {
-	return length * contrast ** PROMINENCE_CONTRAST_EXPONENT
+	return { points, line, start, end, length, contrast, prominence, shadowSide }
 }
 
 /** Measures the surfaces beside each segment. Returns the most prominent boundary first. */
 export function measureBoundaries(image: RgbaImage, segments: readonly Segment[]): Boundary[] {
 	return segments
 		.map(segment => measureBoundary(image, segment))
-		.sort((first, second) => getProminence(second) - getProminence(first))
+		.sort((first, second) => second.prominence - first.prominence)
 		.slice(0, MAX_BOUNDARY_COUNT)
 }

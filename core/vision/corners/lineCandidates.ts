@@ -1,6 +1,6 @@
 import type { Point } from '../../geometry/point'
 import { toRadians } from '../../geometry/scalar'
-import { getProminence, type Boundary } from './boundaries'
+import type { Boundary } from './boundaries'
 import { fitLine, getAngleSine, getOffset, getPosition, type Line } from './line'
 
 /** Bounds the quad search, whose cost is quartic. */
@@ -33,14 +33,14 @@ function isCollinear(line: Line, boundary: Boundary): boolean {
 function groupCollinearBoundaries(boundaries: readonly Boundary[]): CollinearGroup[] {
 	const groups: CollinearGroup[] = []
 	for (const boundary of boundaries) {
-		const prominence = getProminence(boundary)
+		const { points, prominence } = boundary
 		const group = groups.find(({ line }) => isCollinear(line, boundary))
 		if (group) {
-			group.points = group.points.concat(boundary.points)
+			group.points = group.points.concat(points)
 			group.line = fitLine(group.points)
 			group.prominence += prominence
 		} else {
-			groups.push({ line: boundary.line, points: boundary.points, prominence })
+			groups.push({ line: boundary.line, points, prominence })
 		}
 	}
 	return groups.sort((first, second) => second.prominence - first.prominence)

@@ -9,6 +9,8 @@ const FULL_SUPPORT_OFFSET_PX = 1.5
 const MAX_SUPPORT_OFFSET_PX = 3.5
 /** In 8-bit levels. Support saturates early, so that white paper on a light desk competes. */
 const HALF_SUPPORT_CONTRAST = 3
+/** Below this fraction of its line's highest contrast, a boundary is likely collinear texture. */
+const FULL_SUPPORT_CONTRAST_RATIO = 0.3
 /** Prefers a canvas to the outline of its shadow, yet still finds a gray sheet on a white desk. */
 const SHADOW_SUPPORT_FACTOR = 0.6
 
@@ -40,9 +42,16 @@ function hasShadowOnRight({ direction }: Line, { line, shadowSide }: Boundary): 
 }
 
 /** Writes `boundary` into the profile of `line` wherever it gives the most support so far. */
-function addBoundary({ supports, contrasts }: LineProfile, line: Line, boundary: Boundary): void {
+function addBoundary(
+	{ supports, contrasts }: LineProfile,
+	line: Line,
+	boundary: Boundary,
+	maxContrast: number
+): void {
+	const { contrast } = boundary
 	const shadowFactor = hasShadowOnRight(line, boundary) ? SHADOW_SUPPORT_FACTOR : 1
-	const strength = (shadowFactor * boundary.contrast) / (boundary.contrast + HALF_SUPPORT_CONTRAST)
+	const textureFactor = Math.min(1, contrast / (FULL_SUPPORT_CONTRAST_RATIO * maxContrast))
+	const strength = (shadowFactor * textureFactor * contrast) / (contrast + HALF_SUPPORT_CONTRAST)
 	const start = getPosition(line, boundary.start)
 	const end = getPosition(line, boundary.end)
 	const startOffset = getOffset(line, boundary.start)
@@ -55,7 +64,7 @@ function addBoundary({ supports, contrasts }: LineProfile, line: Line, boundary:
 		const support = strength * Math.min(1, proximity)
 		if (support > supports[position]) {
 			supports[position] = support
-			contrasts[position] = shadowFactor * boundary.contrast
+			contrasts[position] = shadowFactor * contrast
 		}
 	}
 }
@@ -75,7 +84,8 @@ function createSupportedLine(candidate: Line, boundaries: readonly Boundary[]): 
 	const line = { origin: getPointAt(candidate, minPosition), direction: candidate.direction }
 	const length = Math.ceil(Math.max(0, ...positions) - minPosition) + 1
 	const profile = { supports: new Float32Array(length), contrasts: new Float32Array(length) }
-	for (const boundary of boundaries) addBoundary(profile, line, boundary)
+	const maxContrast = Math.max(...boundaries.map(boundary => boundary.contrast))
+	for (const boundary of boundaries) addBoundary(profile, line, boundary, maxContrast)
 	return {
 		origin: line.origin,
 		direction: line.direction,

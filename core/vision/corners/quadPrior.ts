@@ -10,7 +10,7 @@ const OFF_CENTER_PENALTY = 0.5
 /** Loss per squared cosine of the corner angle in space: 6% at 80 degrees, 50% at 60. */
 const SKEW_PENALTY = 2
 
-/** Returns how likely (0-1) the subject of a photo of `size` has the area and position of `quad`. */
+/** Rates (0-1) the area and position of `quad` as the subject of a photo of this size. */
 export function computeFramingPrior(quad: Quad, { width, height }: Size): number {
 	const areaFraction = Math.min(1, getSignedArea(quad) / (width * height))
 	const centerX = (quad[0].x + quad[1].x + quad[2].x + quad[3].x) / 4

@@ -1,7 +1,7 @@
 import { getDistance, type Point } from '../../geometry/point'
 import { toRadians } from '../../geometry/scalar'
 import { getEdgePoint, type EdgeMap } from './edgeMap'
-import { createLine, fitLine, getOffset, getPosition, type Line } from './line'
+import { createLine, fitLine, getOffset, type Line } from './line'
 
 /** How far a pixel's direction may differ from its chain's. Texture beside an edge deflects it. */
 const MAX_DEFLECTION_DEG = 45
@@ -20,16 +20,15 @@ export type Segment = {
 }
 
 /**
- * Walks along the edge from `seedIndex`, at each step to the strongest of the three pixels ahead
- * that shares the chain's direction. Returns the visited indices and clears them from `remaining`.
- * `heading` is 1 or -1, for the two ways along the edge.
+ * Walks along the edge from the last pixel index of `chain`, at each step to the strongest of the
+ * three pixels ahead that shares the direction so far. Moves each pixel from `remaining` to
+ * `chain`. `heading` is 1 or -1, for the two ways along the edge.
  */
-function traceEdge(edges: EdgeMap, seedIndex: number, heading: number, remaining: Uint8Array) {
+function extendChain(chain: number[], edges: EdgeMap, heading: number, remaining: Uint8Array) {
 	const { width, gradientsX, gradientsY, energies } = edges
-	const chain: number[] = []
-	let tangentX = -heading * gradientsY[seedIndex]
-	let tangentY = heading * gradientsX[seedIndex]
-	let currentIndex = seedIndex
+	let currentIndex = chain[chain.length - 1]
+	let tangentX = -heading * gradientsY[currentIndex]
+	let tangentY = heading * gradientsX[currentIndex]
 	while (true) {
 		const isVertical = tangentY * tangentY > tangentX * tangentX
 		const aheadIndex =
@@ -73,10 +72,14 @@ function splitChain(points: readonly Point[]): Segment[] {
 export function findSegments(edges: EdgeMap): Segment[] {
 	const remaining = edges.mask.slice()
 	const segments: Segment[] = []
-	for (let index = remaining.indexOf(1); index >= 0; index = remaining.indexOf(1, index)) {
+	const pixelCount = remaining.length
+	for (let index = 0; index < pixelCount; index++) {
+		if (!remaining[index]) continue
 		remaining[index] = 0
-		const backward = traceEdge(edges, index, -1, remaining)
-		const chain = backward.reverse().concat(index, traceEdge(edges, index, 1, remaining))
+		const chain = [index]
+		extendChain(chain, edges, -1, remaining)
+		chain.reverse()
+		extendChain(chain, edges, 1, remaining)
 		if (chain.length < MIN_SEGMENT_POINT_COUNT) continue
 		const points = chain.map(pixelIndex => getEdgePoint(edges, pixelIndex))
 		segments.push(...splitChain(points))
