@@ -28,7 +28,7 @@ export const paywallText = {
 	problems: {
 		unreachable: {
 			title: 'Can’t reach the store',
-			message: 'Check your internet connection, then try again.'
+			message: 'Check your connection, then try again.'
 		},
 		unavailable: {
 			title: 'The store isn’t available',
