@@ -1,6 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia'
 
-import { createRectQuad, mapQuad } from '../../../core/geometry/quad'
+import { interpolatePoints } from '../../../core/geometry/point'
+import { createRectQuad, mapQuad, type Quad } from '../../../core/geometry/quad'
 import { limitLongEdge } from '../../../core/geometry/size'
 import { loadImage } from '../../../core/imaging/imageCodec'
 import { getImageSize, resizeImage } from '../../../core/imaging/imagePixels'
@@ -18,6 +19,14 @@ import { clampToPhoto } from '../scanGeometry'
 const PREVIEW_LONG_EDGE = 2048
 /** Inset by 10% on each side. */
 const DEFAULT_CORNERS = createRectQuad({ x: 0.1, y: 0.1, width: 0.8, height: 0.8 })
+/** As a fraction of the sheet. Its edge is blurred, so an exact cut keeps a fringe of the desk. */
+const EDGE_TRIM = 0.003
+
+function trimCorners(corners: Quad): Quad {
+	return mapQuad(corners, (corner, index) =>
+		clampToPhoto(interpolatePoints(corner, corners[(index + 2) % 4], EDGE_TRIM))
+	)
+}
 
 async function loadPreviewImage(services: Services, path: string): Promise<SkImage> {
 	const photo = await loadImage(services.fileStorage, services.fileStorage.getUri(path))
@@ -42,7 +51,7 @@ export async function createScan(services: Services, photo: CameraPhoto): Promis
 	try {
 		preview = await loadPreviewImage(services, path)
 		const detectedCorners = await detectSheet(services.imageRenderer, preview, 'final')
-		const corners = detectedCorners ? mapQuad(detectedCorners, clampToPhoto) : DEFAULT_CORNERS
+		const corners = detectedCorners ? trimCorners(detectedCorners) : DEFAULT_CORNERS
 		return {
 			id: createId(),
 			rawUri: path,
