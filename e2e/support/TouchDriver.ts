@@ -1,5 +1,6 @@
 import type { CDPSession, Locator, Page } from '@playwright/test'
 
+import { waitForDuration } from '../../core/async/delay'
 import { interpolatePoints, type Point } from '../../core/geometry/point'
 import { toRadians } from '../../core/geometry/scalar'
 import type { Rect } from '../../core/geometry/size'
@@ -7,6 +8,8 @@ import { waitForFrames } from './waitForFrames'
 
 const MOVE_STEP_COUNT = 8
 const LONG_PRESS_DURATION_MS = 900
+/** A finger that lifts while moving starts a fling, and Chromium then drops the next tap. */
+const REST_DURATION_MS = 100
 
 /** A point in the viewport, or the center of an element. */
 type Target = Point | Locator
@@ -113,6 +116,7 @@ export class TouchDriver {
 	}
 
 	async liftFinger(fingerId: number): Promise<void> {
+		await waitForDuration(REST_DURATION_MS)
 		await this.dispatchEvent('touchEnd', [fingerId])
 		this.fingers.delete(fingerId)
 		await waitForFrames(this.page)
