@@ -73,6 +73,17 @@ test('Done returns to Home and leaves no file', async ({ page, storage }) => {
 	expect([...(await storage.listFiles()), ...(await storage.listTemporaryFiles())]).toEqual([])
 })
 
+test('leaving a saved scan with Back deletes its files', async ({ page, storage }) => {
+	await saveScan(page, storage)
+
+	for (const name of ['Frame and sign', 'Adjust corners', 'Scan artwork']) {
+		await page.getByRole('heading', { name }).waitFor()
+		await getButton(page, 'Back').tap()
+	}
+
+	await expect.poll(() => storage.listFiles()).toEqual([])
+})
+
 test('Share offers the picture at the resolution of the scan', async ({ page, storage }) => {
 	await getButton(page, 'Share').tap()
 

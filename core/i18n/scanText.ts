@@ -67,7 +67,7 @@ export const scanText = {
 		wait: 'One moment, your picture is almost ready',
 		previewFailed: 'Couldn’t show the preview',
 		saved: 'Saved to Photos',
-		saveFailed: 'Couldn’t save to Photos',
+		saveFailed: 'Couldn’t save',
 		shareFailed: 'Couldn’t share the scan'
 	},
 	signature: {
@@ -103,7 +103,7 @@ export const scanText = {
 		action: 'Scan again'
 	},
 	failures: {
-		permissionDenied: 'Allow Underdraw to add to Photos, then save again. Your scan is kept.',
+		permissionDenied: 'Allow access to Photos, then save again.',
 		fileMissing: 'Its photo is no longer on this phone. Retake the photo.',
 		unknown: 'Your scan is kept. Please try again.'
 	}

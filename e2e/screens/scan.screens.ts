@@ -24,7 +24,7 @@ import type { ScreenState } from '../support/screenStates'
 
 /** A phone held at an angle above the sheet. */
 const HANDHELD = {
-	sheetPose: { offsetX: 14, offsetY: 110, rotationDeg: -2, pitchDeg: 18, scale: 1.45 }
+	sheetPose: { offsetX: 0, offsetY: 110, rotationDeg: -2, pitchDeg: 18, scale: 1.45 }
 }
 
 async function openCameraMessage(page: Page, buttonName: string): Promise<void> {

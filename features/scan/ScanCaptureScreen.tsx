@@ -18,6 +18,7 @@ import { useSnapshot } from '../../core/store/useSnapshot'
 import { SCREEN_MARGIN } from '../../core/theme/layout'
 import { ScanCamera } from './capture/ScanCamera'
 import { ScanCaptureModel } from './capture/ScanCaptureModel'
+import { useSavedScanCleanup } from './useSavedScanCleanup'
 
 export function ScanCaptureScreen() {
 	const services = useServices()
@@ -30,6 +31,7 @@ export function ScanCaptureScreen() {
 	const permission = useSnapshot(stores.permissions).camera
 
 	useEffect(() => model.attachScreen(), [model])
+	useSavedScanCleanup()
 
 	async function openScanWhenStored(storing: Promise<boolean>) {
 		if ((await storing) && navigation.isFocused()) navigation.navigate('CornerAdjust')

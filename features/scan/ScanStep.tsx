@@ -11,6 +11,7 @@ import { useStores } from '../../core/store/StoresContext'
 import { useSnapshot } from '../../core/store/useSnapshot'
 import { ScanMenu } from './ScanMenu'
 import { hasScanFiles } from './scanRecord'
+import { useSavedScanCleanup } from './useSavedScanCleanup'
 
 type Props = {
 	title: string
@@ -29,6 +30,8 @@ export function ScanStep({ title, busy, children }: Props) {
 	// A deleted scan stays on screen during the closing transition.
 	const [scan, setScan] = useState(record)
 	if (record !== null && record !== scan) setScan(record)
+
+	useSavedScanCleanup()
 
 	function restartScan() {
 		store.deleteRecord()

@@ -14,7 +14,7 @@ async function startTracker(settings?: Partial<FakeSettings>) {
 	const { services } = createScanFixture(settings)
 	const tracker = new OutlineTracker(services)
 	tracker.startTracking()
-	await jest.advanceTimersByTimeAsync(SAMPLE_DURATION_MS / 2)
+	await jest.advanceTimersByTimeAsync(1.5 * SAMPLE_DURATION_MS)
 	return { services, tracker }
 }
 

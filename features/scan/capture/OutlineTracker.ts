@@ -54,6 +54,8 @@ export class OutlineTracker extends Store<{ outline: Quad | null }> {
 
 	private async sampleFrames(signal: AbortSignal): Promise<void> {
 		let missCount = 0
+		// Tracking resumes just before a stored photo closes the camera, which would lose this frame.
+		await waitForDuration(SAMPLE_PAUSE_MS)
 		while (!signal.aborted) {
 			// The outline is only an aid, so a failed sample counts as a frame without a sheet.
 			const detected = await this.detectInNextFrame(signal).catch(() => null)

@@ -85,7 +85,7 @@ describe('a first photo', () => {
 		jest.useFakeTimers()
 		const { model, services } = createModel()
 		model.setPreviewRunning(true)
-		await jest.advanceTimersByTimeAsync(100)
+		await jest.advanceTimersByTimeAsync(300)
 		jest.spyOn(services.camera, 'takePhoto').mockReturnValue(new Promise(() => {}))
 		const captureFrame = jest.spyOn(services.camera, 'captureFrame')
 
