@@ -1,7 +1,7 @@
 import { useEvent } from 'expo'
 import { Image } from 'expo-image'
 import { useVideoPlayer, VideoView } from 'expo-video'
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import { EmptyState } from '../../core/components/EmptyState'
@@ -37,10 +37,14 @@ export function PhotoViewer({ uri }: { uri: string }) {
 export function VideoViewer({ uri }: { uri: string }) {
 	const player = useVideoPlayer(uri)
 	const { status } = useEvent(player, 'statusChange', { status: player.status })
+	const hasStarted = useRef(false)
 
+	// A seek also ends in `readyToPlay`, and must not resume a paused video.
 	useEffect(() => {
+		if (status !== 'readyToPlay' || hasStarted.current) return
+		hasStarted.current = true
 		player.play()
-	}, [player])
+	}, [player, status])
 
 	if (status === 'error') return <MediaError />
 	return (
