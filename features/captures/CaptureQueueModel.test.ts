@@ -37,6 +37,17 @@ test('a double tap on Retry all gives one notice', async () => {
 	expect(notices).toEqual([{ kind: 'success', title: '2 captures saved to Drive' }])
 })
 
+test('the store changes of one frame update the snapshot once', async () => {
+	const { model, captures } = await openQueue()
+	const listener = jest.fn()
+	model.subscribe(listener)
+
+	await model.retryCaptures(captures)
+	jest.advanceTimersToNextTimer()
+
+	expect(listener).toHaveBeenCalledTimes(1)
+})
+
 test('a retry that fails again gives the cause', async () => {
 	const { model, notices, captures } = await openQueue()
 
@@ -50,6 +61,7 @@ test('a retried capture moves to the section of active copies', async () => {
 	services.settings.updateSettings({ driveState: 'stalled' })
 
 	model.retryCaptures([captures[0]])
+	jest.advanceTimersToNextTimer()
 
 	const itemIds = model.getSnapshot().items.map(item => item.id)
 	expect(itemIds).toEqual(['active', captures[0].id, 'failed', captures[1].id])
@@ -60,6 +72,7 @@ test('a capture without its file is left out of Retry all', async () => {
 	services.fileStorage.deleteFile(captures[0].localUri)
 
 	await model.retryCaptures(captures)
+	jest.advanceTimersToNextTimer()
 
 	expect(model.getSnapshot().retryableCaptures).toMatchObject([{ id: captures[1].id }])
 })
@@ -89,6 +102,7 @@ test('a cancelled picker leaves the captures unchanged', async () => {
 	model.openSheet({ kind: 'destination', captures })
 
 	await model.saveToPickedDirectory(captures)
+	jest.advanceTimersToNextTimer()
 
 	expect(model.getSnapshot().retryableCaptures).toEqual(captures)
 })

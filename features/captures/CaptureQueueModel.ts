@@ -41,10 +41,21 @@ export class CaptureQueueModel extends Store<Snapshot> {
 		this.refreshContent()
 	}
 
-	/** Keeps the snapshot in step with the capture store. Returns the unsubscriber. */
+	/**
+	 * Follows the capture store at most once per frame, because "Retry all" changes it several
+	 * times for each capture. Returns the unsubscriber.
+	 */
 	watchCaptures(): () => void {
 		this.refreshContent()
-		return this.stores.captures.subscribe(() => this.refreshContent())
+		let isRefreshScheduled = false
+		return this.stores.captures.subscribe(() => {
+			if (isRefreshScheduled) return
+			isRefreshScheduled = true
+			requestAnimationFrame(() => {
+				isRefreshScheduled = false
+				this.refreshContent()
+			})
+		})
 	}
 
 	readonly closeSheet = (): void => this.updateSnapshot({ sheet: null })
