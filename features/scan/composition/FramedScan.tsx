@@ -1,5 +1,4 @@
 import { Image } from 'expo-image'
-import type { Ref } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { SharedValue } from 'react-native-reanimated'
 
@@ -13,7 +12,6 @@ type Props = {
 	width: number
 	/** Required to show the signature of `composition`. */
 	placement?: SharedValue<SignaturePlacement>
-	ref?: Ref<View>
 	/** Can be called more than once for the same `uri`. */
 	onImageDisplay?: (uri: string) => void
 	onImageError?: (error: Error) => void
@@ -23,14 +21,7 @@ type Props = {
  * The finished picture, for the preview, the carousel and the export. view-shot loses Skia
  * canvases, `contentFit` and tints, so it holds only exactly sized images and plain views.
  */
-export function FramedScan({
-	composition,
-	width,
-	placement,
-	ref,
-	onImageDisplay,
-	onImageError
-}: Props) {
+export function FramedScan({ composition, width, placement, onImageDisplay, onImageError }: Props) {
 	const { layout, frameUri, artworkUri, signature } = composition
 	const { x: left, y: top, ...artworkSize } = scaleArtworkRect(layout, width)
 	const height = (width * layout.size.height) / layout.size.width
@@ -50,7 +41,7 @@ export function FramedScan({
 	)
 
 	return (
-		<View ref={ref} collapsable={false} style={[styles.picture, { width, height }]}>
+		<View style={[styles.picture, { width, height }]}>
 			{frameUri !== null && renderImage(frameUri)}
 			<View style={[styles.artwork, { left, top }, artworkSize]}>
 				{renderImage(artworkUri)}

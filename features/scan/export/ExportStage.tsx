@@ -1,5 +1,5 @@
 import { useRef } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { PixelRatio, StyleSheet, View } from 'react-native'
 import { useSharedValue } from 'react-native-reanimated'
 
 import { FramedScan } from '../composition/FramedScan'
@@ -8,10 +8,15 @@ import type { CaptureRequest } from './ViewCapture'
 
 /** Lays the picture of `request` out beside the screen, and reports when all of it is displayed. */
 export function ExportStage({ request }: { request: CaptureRequest }) {
-	const { frameUri, artworkUri, signature } = request.composition
+	const { layout, frameUri, artworkUri, signature } = request.composition
 	const viewRef = useRef<View>(null)
 	const pendingUris = useRef(new Set([frameUri, artworkUri, signature?.uri].filter(Boolean)))
 	const placement = useSharedValue(request.placement ?? DEFAULT_PLACEMENT)
+	// view-shot draws a view at its layout size, so only this size gives full detail.
+	const width = layout.size.width / PixelRatio.get()
+	const height = layout.size.height / PixelRatio.get()
+	// A capture can round a fractional size up, which would leave a white line along two edges.
+	const captureSize = { width: Math.floor(width), height: Math.floor(height) }
 
 	function handleImageDisplay(uri: string) {
 		pendingUris.current.delete(uri)
@@ -19,11 +24,10 @@ export function ExportStage({ request }: { request: CaptureRequest }) {
 	}
 
 	return (
-		<View aria-hidden style={styles.stage}>
+		<View ref={viewRef} collapsable={false} aria-hidden style={[styles.stage, captureSize]}>
 			<FramedScan
-				ref={viewRef}
 				composition={request.composition}
-				width={request.viewSize.width}
+				width={width}
 				placement={placement}
 				onImageDisplay={handleImageDisplay}
 				onImageError={request.onError}

@@ -10,8 +10,8 @@ import type { FrameLayout } from '../frames/frameLayout'
 const SAMPLE_EDGE = 32
 /** In samples. Keeps the frame, which downscaling blurs into the artwork, out of the measure. */
 const SAMPLE_INSET = 2
-/** A view's size in points can round to one more or one fewer pixel. */
-const SIZE_TOLERANCE_PX = 1
+/** The captured view is a whole number of points, and a point is up to this many pixels. */
+const SIZE_TOLERANCE_PX = 5
 /** Of 255. Compression and color conversion keep more than half of the contrast, less this. */
 const CONTRAST_TOLERANCE = 2
 
