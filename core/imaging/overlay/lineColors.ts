@@ -3,8 +3,7 @@ export const LINE_COLORS = {
 	blue: '#1463FF',
 	red: '#F0142F',
 	green: '#00A544',
-	magenta: '#E312C8',
-	orange: '#FF7300'
+	magenta: '#E312C8'
 } as const
 
 export type LineColor = keyof typeof LINE_COLORS

@@ -20,9 +20,9 @@ import {
 
 /** Strokes are extracted at this long edge, so that they look the same at any resolution. */
 const ANALYSIS_EDGE_PX = 1024
-/** Line weight grows with contrast. In pixels at `ANALYSIS_EDGE_PX`. */
-const MIN_HALF_WIDTH_PX = 0.75
-const MAX_HALF_WIDTH_PX = 1.9
+/** Line weight grows with contrast. In pixels at `ANALYSIS_EDGE_PX`: about 1 pt on a phone. */
+const MIN_HALF_WIDTH_PX = 1.4
+const MAX_HALF_WIDTH_PX = 2.3
 /** The response of black ink on white paper, in levels. */
 const FULL_WIDTH_RESPONSE = 60
 const END_WIDTH_RATIO = 0.5
