@@ -1,10 +1,11 @@
 import type { SkImage } from '@shopify/react-native-skia'
 
-import { waitForDuration } from '../async/delay'
+import { yieldToEventLoop } from '../async/delay'
 import { CAMERA_SIZE } from '../geometry/cameraSpace'
 import type { AlignmentResult } from '../vision/alignment/alignmentResult'
 import { registerFrames, type FramePair } from '../vision/alignment/registerFrames'
 import type { RgbaImage } from '../vision/rgbaImage'
+import { withDisposalScope } from './disposalScope'
 import { readRgbaPixels, resizeImage } from './imagePixels'
 import type { ImageRenderer } from './imageRenderer'
 
@@ -12,12 +13,9 @@ function readFramePixels(renderer: ImageRenderer, frame: SkImage): RgbaImage {
 	if (frame.width() === CAMERA_SIZE.width && frame.height() === CAMERA_SIZE.height) {
 		return readRgbaPixels(frame)
 	}
-	const resizedFrame = resizeImage(renderer, frame, CAMERA_SIZE)
-	try {
-		return readRgbaPixels(resizedFrame)
-	} finally {
-		resizedFrame.dispose()
-	}
+	return withDisposalScope(track =>
+		readRgbaPixels(track(resizeImage(renderer, frame, CAMERA_SIZE)))
+	)
 }
 
 /** The Skia stage of `alignFrames`: reads both frames at one pixel per camera unit. */
@@ -41,5 +39,5 @@ export async function alignFrames(
 	renderer: ImageRenderer,
 	pair: FramePair<SkImage>
 ): Promise<AlignmentResult> {
-	return registerFrames(readFramePair(renderer, pair), () => waitForDuration(0))
+	return registerFrames(readFramePair(renderer, pair), yieldToEventLoop)
 }

@@ -28,7 +28,8 @@ export function drawImageInRect(
 	canvas.save()
 	canvas.translate(target.x, target.y)
 	canvas.scale(target.width / image.width(), target.height / image.height())
-	canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear, paint)
+	// The nearest mipmap level costs a quarter of trilinear sampling on the CPU.
+	canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest, paint)
 	canvas.restore()
 }
 

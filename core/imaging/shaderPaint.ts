@@ -14,7 +14,7 @@ import {
 const effectsBySource = new Map<string, SkRuntimeEffect>()
 
 /** Compiles the SkSL `source` on first use. The effect is shared, so callers never dispose it. */
-function getRuntimeEffect(source: string): SkRuntimeEffect {
+export function getRuntimeEffect(source: string): SkRuntimeEffect {
 	const effect = effectsBySource.get(source) ?? Skia.RuntimeEffect.Make(source)
 	if (!effect) throw new Error(`Cannot compile the SkSL source:\n${source}`)
 	effectsBySource.set(source, effect)

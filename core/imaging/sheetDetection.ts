@@ -1,10 +1,11 @@
-import { FilterMode, MipmapMode, type SkImage } from '@shopify/react-native-skia'
+import type { SkImage } from '@shopify/react-native-skia'
 
-import { waitForDuration } from '../async/delay'
+import { yieldToEventLoop } from '../async/delay'
 import type { Quad } from '../geometry/quad'
 import { getLongEdge, limitLongEdge, type Size } from '../geometry/size'
 import { findSheet, type SheetImages } from '../vision/corners/findSheet'
-import { getImageSize, readRgbaPixels } from './imagePixels'
+import { withDisposalScope } from './disposalScope'
+import { getImageSize, readRgbaPixels, resizeImage } from './imagePixels'
 import type { ImageRenderer } from './imageRenderer'
 
 export type DetectionQuality = 'live' | 'final'
@@ -19,17 +20,6 @@ function limitPixelCount(size: Size, maxPixelCount: number): Size {
 	return limitLongEdge(size, scale * getLongEdge(size))
 }
 
-/**
- * Samples the nearest mipmap level, which costs a quarter of trilinear sampling on the CPU. Without
- * mipmaps, aliased texture breaks up the sheet's edges.
- */
-function downscaleImage(renderer: ImageRenderer, image: SkImage, size: Size): SkImage {
-	return renderer.renderImage(size, canvas => {
-		canvas.scale(size.width / image.width(), size.height / image.height())
-		canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest)
-	})
-}
-
 /** The Skia stage of `detectSheet`: downscales `image` and reads its pixels. */
 export function readSheetImages(
 	renderer: ImageRenderer,
@@ -39,23 +29,12 @@ export function readSheetImages(
 	const size = getImageSize(image)
 	const detailSize = limitLongEdge(size, DETAIL_LONG_EDGES_PX[quality])
 	const isOversized = getLongEdge(size) > getLongEdge(detailSize)
-	const detailImage = isOversized ? downscaleImage(renderer, image, detailSize) : image
-	let searchImage: SkImage | undefined
-	try {
-		searchImage = downscaleImage(
-			renderer,
-			detailImage,
-			limitPixelCount(detailSize, SEARCH_PIXEL_COUNT)
-		)
+	const searchSize = limitPixelCount(detailSize, SEARCH_PIXEL_COUNT)
+	return withDisposalScope(track => {
+		const detailImage = isOversized ? track(resizeImage(renderer, image, detailSize)) : image
+		const searchImage = track(resizeImage(renderer, detailImage, searchSize))
 		return { search: readRgbaPixels(searchImage), detail: readRgbaPixels(detailImage) }
-	} finally {
-		searchImage?.dispose()
-		if (isOversized) detailImage.dispose()
-	}
-}
-
-function yieldToEventLoop(): Promise<void> {
-	return waitForDuration(0)
+	})
 }
 
 /**

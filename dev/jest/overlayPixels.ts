@@ -1,13 +1,8 @@
-import {
-	AlphaType,
-	ColorType,
-	processUniforms,
-	Skia,
-	type SkImage
-} from '@shopify/react-native-skia'
+import { processUniforms, Skia, type SkImage } from '@shopify/react-native-skia'
 
 import type { Size } from '../../core/geometry/size'
 import { withDisposalScope } from '../../core/imaging/disposalScope'
+import { createImageFromPixels } from '../../core/imaging/imageFromPixels'
 import { readRgbaPixels } from '../../core/imaging/imagePixels'
 import { createOverlayUniforms, getOverlayEffect } from '../../core/imaging/overlay/overlayShader'
 import { renderOverlaySource } from '../../core/imaging/overlay/overlaySource'
@@ -36,10 +31,7 @@ export function createColorImage(
 	for (let index = 0; index < size.width * size.height; index++) {
 		bytes.set(getPixel(index % size.width, Math.floor(index / size.width)), index * 4)
 	}
-	const info = { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul }
-	const image = Skia.Image.MakeImage(info, Skia.Data.fromBytes(bytes), size.width * 4)
-	if (!image) throw new Error(`Cannot create a ${size.width}x${size.height} px image`)
-	return image
+	return createImageFromPixels({ ...size, data: bytes })
 }
 
 export function createGrayImage(

@@ -1,5 +1,6 @@
-import { Skia, type SkRuntimeEffect, type Uniforms } from '@shopify/react-native-skia'
+import type { SkRuntimeEffect, Uniforms } from '@shopify/react-native-skia'
 
+import { getRuntimeEffect } from '../shaderPaint'
 import { LINE_COLORS, type LineColor } from './lineColors'
 
 type OverlayView = {
@@ -70,13 +71,9 @@ half4 main(float2 position) {
 	return half4(color * opacity);
 }`
 
-let overlayEffect: SkRuntimeEffect | null = null
-
 /** Returns the effect whose only child shader samples the image from `renderOverlaySource`. */
 export function getOverlayEffect(): SkRuntimeEffect {
-	overlayEffect ??= Skia.RuntimeEffect.Make(OVERLAY_SKSL)
-	if (!overlayEffect) throw new Error('Cannot compile the overlay shader')
-	return overlayEffect
+	return getRuntimeEffect(OVERLAY_SKSL)
 }
 
 /** Converts `#RRGGBB` to channels from 0 to 1. */

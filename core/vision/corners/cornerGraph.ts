@@ -18,7 +18,7 @@ const OVERSHOOT_END_PX = 19
 /** What a side loses at each corner where its edge continues with the side's own contrast. */
 const OVERSHOOT_PENALTY = 0.25
 
-export type Side = {
+type Side = {
 	/** Mean support (0-1) between the two corners, less their overshoot penalties. */
 	readonly score: number
 	readonly end: Corner
