@@ -22,8 +22,6 @@ type Props = Omit<TouchableProps, 'children'> & {
 	icon?: IconName
 	/** 44 pt high instead of 52 pt, for buttons inside cards and rows. */
 	compact?: boolean
-	/** Shows a spinner and ignores presses. */
-	busy?: boolean
 }
 
 export function Button({
@@ -32,7 +30,6 @@ export function Button({
 	icon,
 	compact,
 	busy,
-	disabled,
 	style,
 	...touchableProps
 }: Props) {
@@ -41,8 +38,7 @@ export function Button({
 	return (
 		<Touchable
 			aria-label={label}
-			aria-busy={busy}
-			disabled={disabled || busy}
+			busy={busy}
 			{...touchableProps}
 			style={[
 				styles.button,

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useIsShortWindow } from '../hooks/useIsShortWindow'
-import { AppText } from './AppText'
 import { Illustration, type IllustrationName } from './Illustration'
+import { TitledMessage } from './TitledMessage'
 
 type Props = {
 	illustration: IllustrationName
@@ -19,20 +19,12 @@ export function EmptyState({ illustration, title, message, children }: Props) {
 	return (
 		<View style={styles.container}>
 			<Illustration name={illustration} height={isShortWindow ? 132 : 192} />
-			<View style={styles.text}>
-				<AppText role="heading" variant="title" centered>
-					{title}
-				</AppText>
-				<AppText color="textMuted" centered>
-					{message}
-				</AppText>
-			</View>
+			<TitledMessage title={title} message={message} />
 			{children}
 		</View>
 	)
 }
 
 const styles = StyleSheet.create({
-	container: { flexGrow: 1, padding: 20, alignItems: 'center', justifyContent: 'center', gap: 20 },
-	text: { maxWidth: 320, gap: 4 }
+	container: { flexGrow: 1, padding: 20, alignItems: 'center', justifyContent: 'center', gap: 20 }
 })

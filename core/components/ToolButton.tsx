@@ -13,8 +13,6 @@ type Props = Omit<TouchableProps, 'children'> & {
 	label: string
 	color?: ColorToken
 	fill?: ColorToken
-	/** Shows a spinner and ignores presses. */
-	busy?: boolean
 }
 
 /** An icon above a short label. */
@@ -24,7 +22,6 @@ export function ToolButton({
 	color = 'text',
 	fill,
 	busy,
-	disabled,
 	style,
 	...touchableProps
 }: Props) {
@@ -32,10 +29,9 @@ export function ToolButton({
 	return (
 		<Touchable
 			aria-label={label}
-			aria-busy={busy}
-			disabled={disabled || busy}
+			busy={busy}
 			{...touchableProps}
-			style={[styles.button, fill && { backgroundColor: colors[fill] }, style]}
+			style={[styles.button, fill && [styles.filled, { backgroundColor: colors[fill] }], style]}
 		>
 			<View style={styles.icon}>
 				{busy ? <Spinner color={color} /> : <Icon name={icon} color={color} />}
@@ -50,12 +46,13 @@ export function ToolButton({
 const styles = StyleSheet.create({
 	button: {
 		minWidth: MIN_TOUCH_SIZE,
-		minHeight: 52,
+		minHeight: MIN_TOUCH_SIZE,
 		paddingHorizontal: 4,
 		borderRadius: RADIUS.button,
 		alignItems: 'center',
 		justifyContent: 'center',
 		gap: 2
 	},
+	filled: { minHeight: 52 },
 	icon: { height: 24, justifyContent: 'center' }
 })

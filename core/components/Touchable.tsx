@@ -6,14 +6,20 @@ import {
 	type ViewStyle
 } from 'react-native'
 
-export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }
+export type TouchableProps = Omit<PressableProps, 'style'> & {
+	/** Ignores presses without looking disabled. The kit's buttons also show a spinner. */
+	busy?: boolean
+	style?: StyleProp<ViewStyle>
+}
 
 /** The base of every pressable control: the button role, and pressed and disabled feedback. */
-export function Touchable({ style, ...pressableProps }: TouchableProps) {
-	const isDimmed = pressableProps.disabled && !pressableProps['aria-busy']
+export function Touchable({ busy, disabled, style, ...pressableProps }: TouchableProps) {
+	const isDimmed = disabled && !busy
 	return (
 		<Pressable
 			role="button"
+			aria-busy={busy}
+			disabled={disabled || busy}
 			{...pressableProps}
 			style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
 		/>

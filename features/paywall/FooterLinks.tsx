@@ -15,7 +15,7 @@ type LinkProps = Pick<TouchableProps, 'disabled' | 'onPress'> & { label: string;
 /** Has smaller text than a link `Button`, so that three links fit one row. */
 function FooterLink({ label, busy, ...touchableProps }: LinkProps) {
 	return (
-		<Touchable aria-label={label} aria-busy={busy} {...touchableProps} style={styles.link}>
+		<Touchable aria-label={label} busy={busy} {...touchableProps} style={styles.link}>
 			{busy && <Spinner />}
 			<AppText variant="captionStrong" color="accentText">
 				{label}

@@ -5,6 +5,7 @@ import { AppText } from '../../core/components/AppText'
 import { Button } from '../../core/components/Button'
 import { Icon, type IconName } from '../../core/components/Icon'
 import { Spinner } from '../../core/components/Spinner'
+import { TitledMessage } from '../../core/components/TitledMessage'
 import { commonText } from '../../core/i18n/commonText'
 import { paywallText } from '../../core/i18n/paywallText'
 import { useGoBack } from '../../core/navigation/useGoBack'
@@ -50,14 +51,7 @@ export function ProblemPanel({ problem, onRetry }: { problem: StoreProblem; onRe
 	return (
 		<Panel>
 			<Icon name={PROBLEM_ICONS[problem]} size={40} color="accentText" />
-			<View style={styles.text}>
-				<AppText role="heading" variant="title" centered>
-					{title}
-				</AppText>
-				<AppText color="textMuted" centered>
-					{message}
-				</AppText>
-			</View>
+			<TitledMessage title={title} message={message} />
 			<Button {...action} style={styles.button} />
 		</Panel>
 	)
@@ -72,6 +66,5 @@ const styles = StyleSheet.create({
 		justifyContent: 'center',
 		gap: 12
 	},
-	text: { maxWidth: 320, gap: 4 },
 	button: { minWidth: 180, marginTop: 4 }
 })

@@ -6,10 +6,10 @@ import { useIsShortWindow } from '../../hooks/useIsShortWindow'
 import { cameraText } from '../../i18n/cameraText'
 import { commonText } from '../../i18n/commonText'
 import { CENTERED_COLUMN, SCREEN_MARGIN } from '../../theme/layout'
-import { AppText } from '../AppText'
 import { Button } from '../Button'
 import { IconButton } from '../IconButton'
 import { Illustration, type IllustrationName } from '../Illustration'
+import { TitledMessage } from '../TitledMessage'
 
 type Props = {
 	illustration: IllustrationName
@@ -30,17 +30,14 @@ export function CameraMessage({ illustration, title, message, details, actions, 
 			<ScrollView contentContainerStyle={styles.content}>
 				<View style={styles.explanation}>
 					<Illustration name={illustration} height={isShortWindow ? 96 : 208} />
-					<View style={styles.group}>
-						<AppText role="heading" variant={isShortWindow ? 'title' : 'display'} centered>
-							{title}
-						</AppText>
-						<AppText color="textMuted" centered>
-							{message}
-						</AppText>
-					</View>
+					<TitledMessage
+						title={title}
+						message={message}
+						titleVariant={isShortWindow ? 'title' : 'display'}
+					/>
 					{!isShortWindow && details}
 				</View>
-				<View style={styles.group}>
+				<View style={styles.actions}>
 					{actions}
 					<Button variant="link" label={cameraText.notNow} onPress={onClose} />
 				</View>
@@ -60,5 +57,5 @@ const styles = StyleSheet.create({
 		gap: 20
 	},
 	explanation: { flexGrow: 1, justifyContent: 'center', gap: 20 },
-	group: { gap: 8 }
+	actions: { gap: 8 }
 })

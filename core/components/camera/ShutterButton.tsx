@@ -13,24 +13,13 @@ type Props = Omit<TouchableProps, 'children' | 'style'> & {
 	label: string
 	color?: ColorToken
 	size?: number
-	/** Shows a spinner and ignores presses. */
-	busy?: boolean
 }
 
-export function ShutterButton({
-	icon,
-	label,
-	color,
-	size = 64,
-	busy,
-	disabled,
-	...touchableProps
-}: Props) {
+export function ShutterButton({ icon, label, color, size = 64, busy, ...touchableProps }: Props) {
 	return (
 		<Touchable
 			aria-label={label}
-			aria-busy={busy}
-			disabled={disabled || busy}
+			busy={busy}
 			{...touchableProps}
 			style={[styles.ring, { width: size, height: size }]}
 		>

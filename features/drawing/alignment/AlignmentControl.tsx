@@ -55,8 +55,8 @@ export function AlignmentControl({ kind, fill, onPress }: Props) {
 		<View style={[styles.control, { backgroundColor: colors[fill] }]}>
 			<Touchable
 				aria-label={action}
-				aria-busy={status === 'working'}
-				disabled={status === 'working' || isRenewing || !isCameraReady}
+				busy={status === 'working'}
+				disabled={isRenewing || !isCameraReady}
 				onPress={onPress}
 				style={styles.action}
 			>
