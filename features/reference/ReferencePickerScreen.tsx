@@ -7,6 +7,7 @@ import { Screen } from '../../core/components/Screen'
 import { showToast } from '../../core/components/toast/showToast'
 import { referenceText } from '../../core/i18n/referenceText'
 import type { ScreenProps } from '../../core/navigation/routes'
+import { useEntitlementGuard } from '../../core/navigation/useEntitlementGuard'
 import { useServices } from '../../core/services/ServicesContext'
 import { referenceSchema, type Reference } from '../../core/storage/schemas/reference'
 import { useStores } from '../../core/store/StoresContext'
@@ -24,12 +25,13 @@ const SOURCE_OPTIONS = referenceSchema.shape.source.options.map(value => ({
 export function ReferencePickerScreen({ navigation }: ScreenProps<'ReferencePicker'>) {
 	const services = useServices()
 	const { references } = useStores()
+	const runWhenEntitled = useEntitlementGuard()
 	const [source, setSource] = useState<Reference['source']>('gallery')
 
 	function openDrawing(reference: Reference) {
-		// The user can leave this screen while an import is running.
-		if (navigation.isFocused())
+		void runWhenEntitled(() =>
 			navigation.replace('Drawing', { kind: 'reference', referenceId: reference.id })
+		)
 	}
 
 	const [model] = useState(
