@@ -8,7 +8,10 @@ export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => voi
 	const [size, setSize] = useState<Size | null>(null)
 	const handleLayout = useCallback((event: LayoutChangeEvent) => {
 		const { width, height } = event.nativeEvent.layout
-		if (width > 0 && height > 0) setSize({ width, height })
+		if (width === 0 || height === 0) return
+		setSize(previous =>
+			previous?.width === width && previous.height === height ? previous : { width, height }
+		)
 	}, [])
 	return [size, handleLayout]
 }

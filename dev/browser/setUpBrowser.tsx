@@ -1,5 +1,5 @@
 import { createRoot } from 'react-dom/client'
-import { AppState, TextInput } from 'react-native'
+import { AppState } from 'react-native'
 
 import { assembleFakeServices, type FakeDisk, type FakeServices } from '../createFakeServices'
 import { FakeSettingsStore, NEW_INSTALL_SETTINGS, type FakeSettings } from '../FakeSettingsStore'
@@ -9,6 +9,7 @@ import { getFileUri } from './blobUris'
 import { BrowserDatabase } from './BrowserDatabase'
 import { createBrowserImageRenderer } from './browserImageRenderer'
 import { createBrowserMediaBackend } from './browserMediaBackend'
+import { emulatePhoneBehavior } from './emulatePhoneBehavior'
 
 /** The width at which public/page.css shows the dev panel. */
 const WIDE_WINDOW_QUERY = '(min-width: 821px)'
@@ -58,8 +59,7 @@ export async function setUpBrowser(): Promise<FakeServices> {
 	AppState.addEventListener('change', state => {
 		if (state !== 'active') services.camera.stopRecording()
 	})
-	// The bottom sheet's text field calls this React Native function, which react-native-web lacks.
-	Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement })
+	emulatePhoneBehavior()
 	window.fakeServices = services
 	window.stopPersistence = () => database.close()
 	mountDevPanel(services)

@@ -14,6 +14,8 @@ import {
 } from '../drawingActions'
 import type { ScreenState } from '../support/screenStates'
 
+const BLANK_SHEET = { scene: 'blankSheet' } as const
+
 type Reach = ScreenState['reach']
 
 async function openDrawing(page: Page) {
@@ -73,9 +75,14 @@ export const screenStates: ScreenState[] = [
 		reach: reachCameraMessage('The camera didn’t start')
 	},
 	{ name: 'support-tip', reach: reachCameraMessage('Set up your phone') },
-	{ name: 'adjust', reach: reachFromDrawing(fixtures => dragSlider(fixtures, 'Brightness', 0.62)) },
+	{
+		name: 'adjust',
+		settings: BLANK_SHEET,
+		reach: reachFromDrawing(fixtures => dragSlider(fixtures, 'Brightness', 0.62))
+	},
 	{
 		name: 'position',
+		settings: BLANK_SHEET,
 		reach: reachFromDrawing(async fixtures => {
 			await selectTool(fixtures.page, 'Position')
 			await dragSlider(fixtures, 'Page angle', 0.4)
@@ -83,6 +90,7 @@ export const screenStates: ScreenState[] = [
 	},
 	{
 		name: 'values',
+		settings: BLANK_SHEET,
 		reach: reachFromDrawing(async fixtures => {
 			await selectTool(fixtures.page, 'Values')
 			await fixtures.page.getByRole('radio', { name: '3' }).tap()
@@ -92,6 +100,7 @@ export const screenStates: ScreenState[] = [
 	},
 	{
 		name: 'lines',
+		settings: BLANK_SHEET,
 		reach: reachFromDrawing(async ({ page }) => {
 			await selectTool(page, 'Lines')
 			await page.getByRole('switch', { name: 'Line art' }).tap()
@@ -100,6 +109,7 @@ export const screenStates: ScreenState[] = [
 	},
 	{
 		name: 'guides',
+		settings: BLANK_SHEET,
 		reach: reachFromDrawing(async ({ page }) => {
 			await selectTool(page, 'Guides')
 			for (const name of ['Grid', 'Horizon', '1-point'])
@@ -108,6 +118,7 @@ export const screenStates: ScreenState[] = [
 	},
 	{
 		name: 'key-points',
+		settings: BLANK_SHEET,
 		reach: reachFromDrawing(async ({ page, touch }) => {
 			await getButton(page, 'Key Points').tap()
 			await getButton(page, 'Done').waitFor()
@@ -118,7 +129,10 @@ export const screenStates: ScreenState[] = [
 	},
 	{
 		name: 'fitted',
-		settings: { sheetPose: { offsetX: 0, offsetY: 0, rotationDeg: 4, pitchDeg: 25 } },
+		settings: {
+			...BLANK_SHEET,
+			sheetPose: { offsetX: 0, offsetY: 0, rotationDeg: 4, pitchDeg: 25 }
+		},
 		reach: reachFromDrawing(async ({ page }) => {
 			await getButton(page, 'Fit to page').tap()
 			await getButton(page, 'Undo alignment').waitFor()

@@ -28,7 +28,7 @@ export function ReferenceTile({
 		<View style={styles.cell}>
 			<Touchable aria-label={name} onPress={onPress} style={styles.tile}>
 				<Image source={thumbnail} recyclingKey={id} accessibilityLabel="" style={styles.image} />
-				<AppText variant="captionStrong" centered numberOfLines={1}>
+				<AppText variant="captionStrong" centered numberOfLines={2}>
 					{name}
 				</AppText>
 			</Touchable>

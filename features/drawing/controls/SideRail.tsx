@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native'
 
 import { ToolButton } from '../../../core/components/ToolButton'
+import { useIsShortWindow } from '../../../core/hooks/useIsShortWindow'
 import { drawingText } from '../../../core/i18n/drawingText'
 import { useSnapshot } from '../../../core/store/useSnapshot'
 import { RADIUS } from '../../../core/theme/layout'
@@ -13,14 +14,16 @@ export function SideRail() {
 	const { colors } = useAppTheme()
 	const { drawing, view, resume } = useDrawingSession()
 	const { locked, flipped } = useSnapshot(drawing).overlay
-	const { isOverlayHidden, isEditingKeyPoints } = useSnapshot(view)
+	const { isOverlayHidden, isEditingKeyPoints, isPanelExpanded } = useSnapshot(view)
 	const isDrawing = useSnapshot(resume).step === 'finished' && !isEditingKeyPoints
+	// Above the expanded panel, a small phone has room for three buttons.
+	const isCompact = useIsShortWindow() && isPanelExpanded
 
 	return (
 		<ScrollView
 			bounces={false}
 			style={[styles.rail, { backgroundColor: colors.panel }]}
-			contentContainerStyle={styles.buttons}
+			contentContainerStyle={[styles.buttons, isCompact && styles.compactButtons]}
 		>
 			<ZoomButtons />
 			{isDrawing && !locked && (
@@ -39,12 +42,13 @@ export function SideRail() {
 				color={isOverlayHidden ? 'accentText' : 'text'}
 				onPress={() => view.updateState({ isOverlayHidden: !isOverlayHidden })}
 			/>
-			{isDrawing && <CaptureButtons />}
+			{isDrawing && !isCompact && <CaptureButtons />}
 		</ScrollView>
 	)
 }
 
 const styles = StyleSheet.create({
 	rail: { position: 'absolute', top: 4, right: 12, maxHeight: '100%', borderRadius: RADIUS.sheet },
-	buttons: { paddingVertical: 8, paddingHorizontal: 2 }
+	buttons: { paddingVertical: 12, paddingHorizontal: 2, gap: 6 },
+	compactButtons: { paddingVertical: 6, gap: 0 }
 })

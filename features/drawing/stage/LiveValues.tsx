@@ -45,12 +45,13 @@ export function LiveValuesProvider({
 	stageSize: Size
 	children: ReactNode
 }) {
-	const { drawing, referenceSize } = useDrawingSession()
+	const { drawing, view, referenceSize } = useDrawingSession()
 	const snapshot = useSnapshot(drawing)
 	const overlay = useSharedCopy(snapshot.overlay)
 	const guides = useSharedCopy(snapshot.guides)
 	const keyPoints = useSharedCopy(snapshot.keyPoints)
 	const viewport = useSharedCopy(useMemo(() => getBaseViewport(stageSize), [stageSize]))
+	useEffect(() => view.updateState({ zoomFactor: 1 }), [view, stageSize])
 	const screenMatrix = useDerivedValue(() =>
 		multiplyMatrices(
 			createViewportMatrix(viewport.get()),
