@@ -38,7 +38,7 @@ test('acceptance 10: a photo that failed on a removed drive is saved by Retry', 
 	storage
 }) => {
 	await takePhotoForDrive({ app, page }, 'disconnected')
-	await getButton(page, 'Open queue').tap()
+	await getButton(page, 'View').tap()
 	await expect(getCaptureRows(page)).toContainText('Couldn’t save')
 	expect(await storage.listSavedFiles('directory')).toEqual([])
 

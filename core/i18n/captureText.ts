@@ -6,8 +6,8 @@ export const captureText = {
 		saved: (subject: string, destinationName: string) => `${subject} saved to ${destinationName}`,
 		accessExpired: 'Access to your folder has ended. Choose it again in Settings.',
 		notSaved: (subject: string) => `${subject} not saved yet`,
-		keptInQueue: (cause: string) => `${cause} Your capture is safe in the queue.`,
-		openQueue: 'Open queue'
+		keptInQueue: (cause: string) => `${cause} Kept in the queue.`,
+		openQueue: 'View'
 	},
 	failures: {
 		destinationUnavailable: {
