@@ -44,6 +44,7 @@ export function createDrawingFixture(settings: Partial<FakeSettings> = {}) {
 		services,
 		stores,
 		notices,
+		openQueue: environment.openQueue,
 		openSession,
 		...openSession({ kind: 'reference', referenceId: reference.id })
 	}

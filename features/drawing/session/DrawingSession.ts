@@ -56,6 +56,11 @@ export class DrawingSession {
 		const tilt = new TiltMonitor(services.tiltSensor)
 		const anchorCamera = new AnchorCamera(services, drawings, tilt)
 		const overlayImage = new OverlayImageModel(services, reference)
+		const openQueue = async () => {
+			// On iOS, unmounting the camera discards a recording that has not finished.
+			await this.recorder.stopRecording('left')
+			environment.openQueue()
+		}
 
 		this.referenceSize = referenceSize
 		this.drawing = drawing
@@ -74,12 +79,13 @@ export class DrawingSession {
 		})
 		this.photo = new PhotoModel({
 			...environment,
+			openQueue,
 			drawing,
 			view: this.view,
 			overlayImage,
 			referenceSize
 		})
-		this.recorder = new RecorderModel(environment)
+		this.recorder = new RecorderModel({ ...environment, openQueue })
 		this.exit = new ExitModel({
 			drawing,
 			drawings,
