@@ -22,20 +22,25 @@ export function drawImageInRect(
 	image: SkImage,
 	target: Rect,
 	// Native Skia accepts null for an optional paint, but throws on undefined.
-	paint: SkPaint | null = null
+	paint: SkPaint | null = null,
+	mipmapMode = MipmapMode.Linear
 ): void {
 	// `drawImageRectOptions` uses a strict source rectangle, which disables mipmaps.
 	canvas.save()
 	canvas.translate(target.x, target.y)
 	canvas.scale(target.width / image.width(), target.height / image.height())
-	// The nearest mipmap level costs a quarter of trilinear sampling on the CPU.
-	canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest, paint)
+	canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, mipmapMode, paint)
 	canvas.restore()
 }
 
-export function resizeImage(renderer: ImageRenderer, image: SkImage, size: Size): SkImage {
+export function resizeImage(
+	renderer: ImageRenderer,
+	image: SkImage,
+	size: Size,
+	mipmapMode = MipmapMode.Linear
+): SkImage {
 	return renderer.renderImage(size, canvas =>
-		drawImageInRect(canvas, image, { x: 0, y: 0, ...size })
+		drawImageInRect(canvas, image, { x: 0, y: 0, ...size }, null, mipmapMode)
 	)
 }
 

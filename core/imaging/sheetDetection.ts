@@ -1,4 +1,4 @@
-import type { SkImage } from '@shopify/react-native-skia'
+import { MipmapMode, type SkImage } from '@shopify/react-native-skia'
 
 import { yieldToEventLoop } from '../async/delay'
 import type { Quad } from '../geometry/quad'
@@ -14,6 +14,8 @@ export type DetectionQuality = 'live' | 'final'
 const SEARCH_PIXEL_COUNT = 256 * 192
 /** The resolution at which the corners are refined. */
 const DETAIL_LONG_EDGES_PX: Record<DetectionQuality, number> = { live: 480, final: 1024 }
+/** The nearest mipmap level costs a quarter of trilinear sampling on the CPU. */
+const MIPMAP_MODE = MipmapMode.Nearest
 
 function limitPixelCount(size: Size, maxPixelCount: number): Size {
 	const scale = Math.sqrt(maxPixelCount / (size.width * size.height))
@@ -31,8 +33,10 @@ export function readSheetImages(
 	const isOversized = getLongEdge(size) > getLongEdge(detailSize)
 	const searchSize = limitPixelCount(detailSize, SEARCH_PIXEL_COUNT)
 	return withDisposalScope(track => {
-		const detailImage = isOversized ? track(resizeImage(renderer, image, detailSize)) : image
-		const searchImage = track(resizeImage(renderer, detailImage, searchSize))
+		const detailImage = isOversized
+			? track(resizeImage(renderer, image, detailSize, MIPMAP_MODE))
+			: image
+		const searchImage = track(resizeImage(renderer, detailImage, searchSize, MIPMAP_MODE))
 		return { search: readRgbaPixels(searchImage), detail: readRgbaPixels(detailImage) }
 	})
 }
