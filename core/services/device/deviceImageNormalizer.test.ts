@@ -7,7 +7,8 @@ import {
 } from '../../../dev/jest/native/expoFileSystem.mock'
 import { mockImages, resetMockImages } from '../../../dev/jest/native/expoImage.mock'
 import { PLATFORMS, setPlatform } from '../../../dev/jest/native/platform'
-import { loadImage } from '../../imaging/imageCodec'
+import { getColorDistance, readPixel, renderRects } from '../../../dev/jest/testImages'
+import { encodeImage, loadImage } from '../../imaging/imageCodec'
 import { readRgbaPixels } from '../../imaging/imagePixels'
 import { deviceFileStorage } from './deviceFileStorage'
 import { createDeviceImageNormalizer } from './deviceImageNormalizer'
@@ -84,4 +85,19 @@ describe.each(PLATFORMS)('on %s', platform => {
 
 		expect(mockImages.unreleasedObjectCount).toBe(0)
 	})
+})
+
+test('on iOS, Display P3 values are converted to sRGB', async () => {
+	setPlatform('ios')
+	resetMockDisk()
+	// CanvasKit ignores the P3 surface option, so untagged pixels reach the conversion unchanged.
+	const p3Red = renderRects({ width: 4, height: 4 }, 'rgb(202, 54, 51)')
+
+	const { uri } = await normalizeImage(
+		addMockFile(Paths.cache, 'red.png', encodeImage(p3Red, 'png')),
+		{ ...OPTIONS, format: 'png' }
+	)
+
+	const pixel = readPixel(await loadImage(deviceFileStorage, uri), 0, 0)
+	expect(getColorDistance(pixel, [220, 30, 40])).toBeLessThanOrEqual(2)
 })

@@ -1,7 +1,9 @@
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator'
+import { Platform } from 'react-native'
 
 import { getLongEdge, scaleToLongEdge, type Size } from '../../geometry/size'
 import type { NormalizedImage, NormalizeOptions } from '../imageNormalizer'
+import { convertFileToSrgb } from './srgbConversion'
 
 const JPEG_QUALITY = 0.92
 const SAVE_FORMATS = { jpg: SaveFormat.JPEG, png: SaveFormat.PNG }
@@ -30,7 +32,7 @@ async function saveImage(
 }
 
 /**
- * Makes `source` upright, shrinks it, rotates it and writes it to a temporary file without
+ * Makes `source` upright, shrinks it, rotates it and writes it to a temporary sRGB file without
  * metadata. A URI is decoded at its full size.
  */
 export async function manipulateImage(
@@ -42,7 +44,9 @@ export async function manipulateImage(
 		const size = await measureImage(context)
 		if (getLongEdge(size) > maxLongEdge) context.resize(scaleToLongEdge(size, maxLongEdge))
 		if (clockwiseDegrees !== 0) context.rotate(clockwiseDegrees)
-		return await saveImage(context, SAVE_FORMATS[format])
+		const image = await saveImage(context, SAVE_FORMATS[format])
+		if (Platform.OS === 'ios') await convertFileToSrgb(image.uri, format)
+		return image
 	} finally {
 		context.release()
 	}

@@ -1,5 +1,6 @@
 import { drawAsPicture } from '@shopify/react-native-skia'
 
+import { waitUntilForeground } from '../../../core/async/foreground'
 import { CAMERA_SIZE } from '../../../core/geometry/cameraSpace'
 import type { Size } from '../../../core/geometry/size'
 import { withDisposalScope } from '../../../core/imaging/disposalScope'
@@ -38,6 +39,7 @@ export async function composePhoto(
 			/>
 		))
 
+	await waitUntilForeground()
 	// A frame without an overlay is encoded again too, which removes its metadata.
 	return withDisposalScope(track => {
 		if (picture) track(picture)

@@ -1,3 +1,4 @@
+import { waitUntilForeground } from '../../../core/async/foreground'
 import { awaitWithTimeout } from '../../../core/async/timeout'
 import type { Notice, ShowNotice } from '../../../core/components/toast/notice'
 import { clampValue } from '../../../core/geometry/scalar'
@@ -9,12 +10,7 @@ import type { SaveOutcome } from '../../../core/store/captures/CaptureStore'
 import { isPhotoLibrary } from '../../../core/store/captures/destination'
 import { Store } from '../../../core/store/Store'
 import type { Stores } from '../../../core/store/stores'
-import {
-	START_FREE_BYTE_COUNT,
-	waitUntilForeground,
-	watchInterruptions,
-	type Interruption
-} from './interruptions'
+import { START_FREE_BYTE_COUNT, watchInterruptions, type Interruption } from './interruptions'
 import { ThumbnailFrame } from './ThumbnailFrame'
 
 /** A crash loses only the part that is being recorded. */

@@ -1,5 +1,6 @@
-import { AppState, type AppStateStatus } from 'react-native'
+import { AppState } from 'react-native'
 
+import { isSuspended } from '../../../core/async/foreground'
 import type { FileStorage } from '../../../core/services/fileStorage'
 
 /** Android discards a recording that runs out of space, and counts reserved blocks as free. */
@@ -10,29 +11,13 @@ export const FREE_SPACE_INTERVAL_MS = 2000
 
 export type Interruption = 'background' | 'lowSpace'
 
-/** iOS stops the camera as soon as the app is inactive. */
-function isCameraSuspended(state: AppStateStatus): boolean {
-	return state === 'inactive' || state === 'background'
-}
-
-export function waitUntilForeground(): Promise<void> {
-	if (!isCameraSuspended(AppState.currentState)) return Promise.resolve()
-	return new Promise(resolve => {
-		const subscription = AppState.addEventListener('change', state => {
-			if (isCameraSuspended(state)) return
-			subscription.remove()
-			resolve()
-		})
-	})
-}
-
 /** Calls `listener` whenever a recording must end. Returns the unsubscriber. */
 export function watchInterruptions(
 	fileStorage: FileStorage,
 	listener: (interruption: Interruption) => void
 ): () => void {
 	const subscription = AppState.addEventListener('change', state => {
-		if (isCameraSuspended(state)) listener('background')
+		if (isSuspended(state)) listener('background')
 	})
 	const timer = setInterval(() => {
 		if (fileStorage.getFreeByteCount() < STOP_FREE_BYTE_COUNT) listener('lowSpace')
