@@ -54,6 +54,19 @@ test('everything opens on a full disk', () => {
 	expect(loadRecords(services)).toEqual(getFixtureRecords(RECORD_KEYS))
 })
 
+test('everything opens although leftover files cannot be deleted', () => {
+	jest.spyOn(console, 'warn').mockImplementation(() => {})
+	const services = createServicesWithFixture()
+	for (const path of version1.filePaths.filter(path => !path.startsWith('captures/')))
+		services.fileStorage.writeBytes(`${path}.orphan`, Uint8Array.of(1))
+
+	services.fileStorage.deleteFile = () => {
+		throw new Error('Operation not permitted')
+	}
+
+	expect(loadRecords(services)).toEqual(getFixtureRecords(RECORD_KEYS))
+})
+
 test('missing files cause no record to be deleted', () => {
 	const services = createServicesWithFixture()
 	services.disk.files.clear()

@@ -1,4 +1,5 @@
 import type { Services } from '../services/services'
+import { attemptCleanup } from '../storage/attemptCleanup'
 import { CaptureStore } from './captures/CaptureStore'
 import { DrawingStore } from './DrawingStore'
 import { EntitlementStore } from './EntitlementStore'
@@ -30,12 +31,8 @@ export function openStores(services: Services) {
 		purchases: new PurchaseStore(services.billing, entitlement)
 	}
 
-	deleteOrphanFiles(services.fileStorage, [
-		stores.drawings,
-		stores.references,
-		stores.scan,
-		stores.signature
-	])
-	services.fileStorage.deleteStaleTemporaryFiles()
+	const fileOwners = [stores.drawings, stores.references, stores.scan, stores.signature]
+	attemptCleanup(() => deleteOrphanFiles(services.fileStorage, fileOwners))
+	attemptCleanup(() => services.fileStorage.deleteStaleTemporaryFiles())
 	return stores
 }

@@ -1,5 +1,6 @@
 import type { FileStorage } from '../../services/fileStorage'
 import type { Services } from '../../services/services'
+import { attemptCleanup } from '../../storage/attemptCleanup'
 import { createId } from '../../storage/createId'
 import { RecordTable } from '../../storage/RecordTable'
 import { captureSchema, type Capture } from '../../storage/schemas/capture'
@@ -49,7 +50,7 @@ export class CaptureRepository {
 		for (const record of records) {
 			if (record.status === 'saved') this.deleteSavedCapture(record)
 		}
-		if (unreadableIds.length === 0) this.deleteUnusedThumbnails(captures)
+		if (unreadableIds.length === 0) attemptCleanup(() => this.deleteUnusedThumbnails(captures))
 		return { captures, unreadableIds }
 	}
 
