@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
 import { NavigationContainer } from '@react-navigation/native'
 import { useColorScheme } from 'react-native'
 
+import { SheetHost } from '../core/components/SheetHost'
 import { ToastHost } from '../core/components/toast/ToastHost'
 import { useStores } from '../core/store/StoresContext'
 import { useSnapshot } from '../core/store/useSnapshot'
@@ -21,9 +21,9 @@ export function AppShell() {
 		<ThemeContext value={theme}>
 			<ErrorBoundary>
 				<NavigationContainer theme={theme}>
-					<BottomSheetModalProvider>
+					<SheetHost>
 						<RootStack />
-					</BottomSheetModalProvider>
+					</SheetHost>
 				</NavigationContainer>
 				<ToastHost />
 			</ErrorBoundary>

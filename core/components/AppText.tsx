@@ -32,12 +32,15 @@ export function AppText({
 	...textProps
 }: Props) {
 	const { colors } = useAppTheme()
+	const { lineHeight, ...fontStyle } = TEXT_STYLES[variant]
 	return (
 		<Text
 			maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
 			{...textProps}
 			style={[
-				TEXT_STYLES[variant],
+				fontStyle,
+				// With a fixed line height, iOS can shrink fitted text to its minimum size.
+				!textProps.adjustsFontSizeToFit && { lineHeight },
 				{ color: colors[color] },
 				centered && styles.centered,
 				tabular && styles.tabular,

@@ -16,6 +16,7 @@ import { AppText } from './AppText'
 import { IconButton } from './IconButton'
 import { SheetBackground } from './SheetBackground'
 import { SheetHandle } from './SheetHandle'
+import { useSheetRegistration } from './SheetHost'
 
 type Props = {
 	title: string
@@ -41,6 +42,7 @@ export function Sheet({ title, hint, onClose, children }: Props) {
 	const modalRef = useRef<BottomSheetModal>(null)
 
 	useEffect(() => modalRef.current?.present(), [])
+	useSheetRegistration()
 	useHardwareBack(onClose)
 
 	// The exit animation of an unmounted sheet also ends in `onDismiss`; its ref is null by then.

@@ -14,7 +14,8 @@ export function SheetBackground({ style }: BottomSheetBackgroundProps) {
 }
 
 const styles = StyleSheet.create({
-	container: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+	// The column must take touches: on Android, gestures pass through views without a background.
+	container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
 	column: {
 		...CENTERED_COLUMN,
 		flex: 1,

@@ -8,5 +8,7 @@ type Props = { color?: ColorToken; size?: 'small' | 'large' }
 
 export function Spinner({ color = 'accentText', size = 'small' }: Props) {
 	const { colors } = useAppTheme()
-	return <ActivityIndicator color={colors[color]} size={size} aria-label={commonText.loading} />
+	return (
+		<ActivityIndicator color={colors[color]} size={size} accessibilityLabel={commonText.loading} />
+	)
 }

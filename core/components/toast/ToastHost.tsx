@@ -12,6 +12,8 @@ export function ToastHost() {
 			offset={insets.top + HEADER_HEIGHT + 4}
 			visibleToasts={2}
 			gap={8}
+			// That overlay is modal for VoiceOver, and no screen is a native modal that needs it.
+			fullWindowOverlay={false}
 		/>
 	)
 }

@@ -41,7 +41,13 @@ export function KeyPointBar() {
 					onPress={() => editor.deleteSelectedPoint()}
 				/>
 				<View style={[styles.summary, { borderColor: colors.border }]}>
-					<AppText variant="caption" color="textMuted" centered tabular aria-live="polite">
+					<AppText
+						variant="caption"
+						color="textMuted"
+						centered
+						tabular
+						accessibilityLiveRegion="polite"
+					>
 						{summary}
 					</AppText>
 				</View>

@@ -68,7 +68,12 @@ function RestoreRow() {
 	return (
 		<View style={[styles.restoreRow, { borderColor: colors.border }]}>
 			{restore === 'timedOut' ? (
-				<AppText variant="caption" color="textMuted" aria-live="polite" style={styles.note}>
+				<AppText
+					variant="caption"
+					color="textMuted"
+					accessibilityLiveRegion="polite"
+					style={styles.note}
+				>
 					{paywallText.timedOut}
 				</AppText>
 			) : (
