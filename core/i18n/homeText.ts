@@ -35,6 +35,12 @@ export const homeText = {
 		message:
 			'Its recovery point, guides and key points are removed from this phone. This can’t be undone.'
 	},
+	confirmRevert: {
+		title: 'Go back to the recovery point?',
+		message: (name: string) =>
+			`You have moved “${name}” since then. To keep its newer position, use Continue drawing.`,
+		action: 'Use the recovery point'
+	},
 	confirmDiscard: {
 		title: 'Leave your current drawing?',
 		message: (name: string) =>

@@ -69,6 +69,16 @@ test('opening another drawing does not ask if a draft holds the placement', () =
 	expect(openDrawing).toHaveBeenCalled()
 })
 
+test('opening the draft of a moved open drawing asks about going back to its point', () => {
+	const { stores, createModel, draft } = createFixture()
+	stores.drawings.saveOpenDrawing({ ...toOpenDrawing(draft), overlay: { ...draft.overlay, x: 10 } })
+	const model = createModel()
+
+	model.confirmDrawingChange(jest.fn(), draft.id)
+
+	expect(model.getSnapshot().sheet.kind).toBe('revert')
+})
+
 test('a failed rename keeps its sheet open', () => {
 	const { services, createModel, draft } = createFixture()
 	const model = createModel()

@@ -8,7 +8,7 @@ import { listDraftRows, type DraftRowData } from './draftRows'
 export type HomeSheet =
 	| { kind: 'menu' | 'rename'; draft: Draft }
 	| { kind: 'delete'; id: string; name: string }
-	| { kind: 'discard'; name: string; onConfirm: () => void }
+	| { kind: 'discard' | 'revert'; name: string; onConfirm: () => void }
 
 type Content = {
 	rows: DraftRowData[]
@@ -47,14 +47,18 @@ export class HomeModel extends Store<Content & { sheet: HomeSheet | null }> {
 		this.updateSnapshot({ sheet })
 	}
 
-	/** Calls `openDrawing`, after a confirmation if that would replace an unsaved placement. */
-	confirmDrawingChange(openDrawing: () => void): void {
-		const { continuation } = this.getSnapshot()
-		if (continuation && this.stores.drawings.hasUnsavedPlacement()) {
-			this.openSheet({ kind: 'discard', name: continuation.drawing.name, onConfirm: openDrawing })
-		} else {
-			openDrawing()
-		}
+	/**
+	 * Calls `onConfirm`, which opens a new drawing or the draft with `draftId`. It asks first if that
+	 * would replace a placement that no draft holds.
+	 */
+	confirmDrawingChange(onConfirm: () => void, draftId?: string): void {
+		const drawing = this.getSnapshot().continuation?.drawing
+		if (!drawing || !this.stores.drawings.hasUnsavedPlacement()) return onConfirm()
+		this.openSheet({
+			kind: drawing.id === draftId ? 'revert' : 'discard',
+			name: drawing.name,
+			onConfirm
+		})
 	}
 
 	/** Leaves the sheet open if the write fails, so that the typed name is not lost. */

@@ -34,11 +34,11 @@ export function HomeScreen() {
 
 	useFocusEffect(model.refreshContent)
 
-	const changeDrawing = (openDrawing: () => void) =>
-		runWhenEntitled(() => model.confirmDrawingChange(openDrawing))
+	const changeDrawing = (navigate: () => void, draftId?: string) =>
+		runWhenEntitled(() => model.confirmDrawingChange(navigate, draftId))
 	const startDrawing = () => changeDrawing(() => navigation.navigate('ReferencePicker'))
 	const resumeDraft = (draftId: string) =>
-		changeDrawing(() => navigation.navigate('Drawing', { kind: 'draft', draftId }))
+		changeDrawing(() => navigation.navigate('Drawing', { kind: 'draft', draftId }), draftId)
 	const continueDrawing = () =>
 		runWhenEntitled(() => navigation.navigate('Drawing', { kind: 'openDrawing' }))
 	const startScan = () => runWhenEntitled(() => navigation.navigate('ScanCapture'))

@@ -47,14 +47,17 @@ export function HomeSheets({ sheet, model }: { sheet: HomeSheet; model: HomeMode
 				/>
 			)
 		case 'discard':
+		case 'revert': {
+			const text = sheet.kind === 'discard' ? homeText.confirmDiscard : homeText.confirmRevert
 			return (
 				<ConfirmSheet
-					title={homeText.confirmDiscard.title}
-					message={homeText.confirmDiscard.message(sheet.name)}
-					confirmLabel={homeText.confirmDiscard.action}
+					title={text.title}
+					message={text.message(sheet.name)}
+					confirmLabel={text.action}
 					onConfirm={sheet.onConfirm}
 					onClose={model.closeSheet}
 				/>
 			)
+		}
 	}
 }
