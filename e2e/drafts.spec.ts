@@ -76,6 +76,15 @@ test('without a tilt sensor, Resume has no Fine-Tune and continues locked', asyn
 	await expect(getButton(page, 'Unlock')).toBeVisible()
 })
 
+test('a double tap on Aligned does not also start drawing', async ({ page, touch }) => {
+	await saveDraftAndClose(page)
+	await resumeFirstDraft(page)
+
+	await touch.doubleTap(getButton(page, 'Aligned'))
+
+	await expect(getButton(page, 'Start drawing')).toBeVisible()
+})
+
 test('the level says how to return to the saved tilt', async ({ app, page }) => {
 	await saveDraftAndClose(page)
 	await app.updateSettings({ tilt: { pitchDeg: 6, rollDeg: 0 } })

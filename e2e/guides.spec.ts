@@ -34,3 +34,15 @@ test('the horizon is dragged only while unlocked', async ({ page, storage, touch
 
 	expect((await readOpenDrawing(storage)).guides.horizonY).toBeCloseTo(0.3)
 })
+
+test('a pinch that starts on a guide handle scales the reference', async ({
+	page,
+	storage,
+	touch
+}) => {
+	const { x, y } = await getCenter(page.getByRole('img', { name: 'Horizon handle' }))
+
+	await touch.pinch({ x: x + 50, y }, { scale: 1.5, radius: 50 })
+
+	expect((await readOpenDrawing(storage)).overlay.scale).toBeCloseTo(1.5, 1)
+})

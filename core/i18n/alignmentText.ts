@@ -6,10 +6,11 @@ export const alignmentText = {
 	declined: 'Not moved',
 	undo: 'Undo alignment',
 	offer: 'Phone moved? Tap to realign',
+	dismissOffer: 'It’s still lined up',
 	advice: {
 		tooDark: 'It’s too dark. Add light or turn on the torch, then try again.',
 		tooFewFeatures:
-			'There’s too little to go on. Bring the edges of the sheet into view, or line up by hand.',
+			'There’s too little to go on. Line up by hand, and save a point once there are more lines on the paper.',
 		noMatch: 'Move your hand away, check that it’s the same sheet, and line it up roughly first.',
 		noSheet: 'Move your hand away, add light, and keep all four corners of the sheet in view.',
 		noAnchor: 'There’s no saved view to compare with. Line up by hand, then lock again.',

@@ -11,7 +11,7 @@ export const drawingText = {
 		align: 'Line it up with your drawing',
 		tones: (toneCount: number) => `${toneCount} tones`,
 		lineArt: 'Line art',
-		grid: (cellCount: number) => `${cellCount}-cell grid`,
+		grid: (cellCount: number) => `Grid of ${cellCount} across`,
 		recording: (elapsed: string) => `Recording ${elapsed}`,
 		recordingSilent: (elapsed: string) => `Recording ${elapsed} · no sound`
 	},
@@ -67,6 +67,7 @@ export const drawingText = {
 	},
 	keyPoints: {
 		label: (number: number) => `Key point ${number}`,
+		outside: 'Tap on the reference to add a point',
 		count: (pointCount: number) => (pointCount === 1 ? '1 point' : `${pointCount} points`),
 		selection: (number: number, pointCount: number) => `Point ${number} of ${pointCount}`
 	},
@@ -75,11 +76,16 @@ export const drawingText = {
 		failed: 'Couldn’t take the photo',
 		withoutOverlay: 'This photo doesn’t include the reference.'
 	},
+	effectFailed: {
+		title: 'Couldn’t apply that effect',
+		detail: 'Line art and Simplify are off. Close other apps, then try again.'
+	},
 	cameraFailed: 'The camera didn’t answer. Try again.',
 	recovery: {
 		saved: 'Recovery point saved',
 		savedDetail: 'Find it under Drafts on Home.',
 		replacedDetail: 'It replaces the previous one.',
+		movedDetail: 'The phone has moved, so it keeps the view from before the move.',
 		restored: 'Previous recovery point restored',
 		lockFirst: 'Lock the reference first',
 		failed: 'Couldn’t save the recovery point'

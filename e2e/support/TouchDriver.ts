@@ -54,6 +54,13 @@ export class TouchDriver {
 		await waitForFrames(this.page)
 	}
 
+	/** The second tap hits whatever the first one brought to that point. */
+	async doubleTap(target: Locator): Promise<void> {
+		await target.tap({ trial: true })
+		const point = await getCenter(target)
+		await Promise.all([this.tap(point), this.tap(point)])
+	}
+
 	async longPress(target: Target, durationMs = LONG_PRESS_DURATION_MS): Promise<void> {
 		await this.pressFinger(0, target)
 		// A timer in the page fires after the app's shorter long-press timer, however busy it is.

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useLayoutSize } from '../../core/hooks/useLayoutSize'
 import { useSnapshot } from '../../core/store/useSnapshot'
+import { DoubleTapBlocker } from './controls/DoubleTapBlocker'
 import { ExitPrompt } from './controls/ExitPrompt'
 import { FloatingActions } from './controls/FloatingActions'
 import { SideRail } from './controls/SideRail'
@@ -21,12 +22,14 @@ function BottomControls() {
 	const { view, resume } = useDrawingSession()
 	const { isEditingKeyPoints } = useSnapshot(view)
 	const { step } = useSnapshot(resume)
-	if (step !== 'finished') return <ResumeCard />
-	if (isEditingKeyPoints) return <KeyPointBar />
+	const mode = isEditingKeyPoints ? 'keyPoints' : step
 	return (
 		<>
-			<FloatingActions />
-			<ToolPanel />
+			{(mode === 'align' || mode === 'refine') && <ResumeCard />}
+			{mode === 'keyPoints' && <KeyPointBar />}
+			{mode === 'finished' && <FloatingActions />}
+			{mode === 'finished' && <ToolPanel />}
+			<DoubleTapBlocker key={mode} />
 		</>
 	)
 }

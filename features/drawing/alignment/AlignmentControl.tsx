@@ -7,6 +7,7 @@ import { playHaptic } from '../../../core/components/haptics'
 import { Icon } from '../../../core/components/Icon'
 import { IconButton } from '../../../core/components/IconButton'
 import { Spinner } from '../../../core/components/Spinner'
+import { dismissToast } from '../../../core/components/toast/showToast'
 import { Touchable } from '../../../core/components/Touchable'
 import { alignmentText } from '../../../core/i18n/alignmentText'
 import { useSnapshot } from '../../../core/store/useSnapshot'
@@ -31,9 +32,9 @@ export function AlignmentControl({ kind, fill, onPress }: Props) {
 	const { colors } = useAppTheme()
 	const { alignment, recovery } = useDrawingSession()
 	const { status, undoable } = useSnapshot(alignment)
-	const { isRenewing } = useSnapshot(recovery)
+	const { isRenewing, isSaving } = useSnapshot(recovery)
 	const isCameraReady = useCameraStatus().status === 'ready'
-	const { action, succeeded } = alignmentText[kind]
+	const { action, succeeded, failed } = alignmentText[kind]
 	const statusLabels = {
 		idle: action,
 		working: alignmentText.working,
@@ -42,6 +43,7 @@ export function AlignmentControl({ kind, fill, onPress }: Props) {
 	}
 
 	useEffect(() => {
+		if (status === 'working') dismissToast(failed)
 		if (status === 'idle' || status === 'working') return
 		if (status === 'succeeded') {
 			playHaptic('snap')
@@ -49,14 +51,14 @@ export function AlignmentControl({ kind, fill, onPress }: Props) {
 		}
 		const timer = setTimeout(() => alignment.dismissResult(), RESULT_DURATION_MS)
 		return () => clearTimeout(timer)
-	}, [alignment, status, succeeded])
+	}, [alignment, status, succeeded, failed])
 
 	return (
 		<View style={[styles.control, { backgroundColor: colors[fill] }]}>
 			<Touchable
 				aria-label={action}
 				busy={status === 'working'}
-				disabled={isRenewing || !isCameraReady}
+				disabled={isRenewing || isSaving || !isCameraReady}
 				onPress={onPress}
 				style={styles.action}
 			>

@@ -24,7 +24,6 @@ type Snapshot = {
 	status: 'idle' | 'working' | 'succeeded' | 'declined'
 	/** The last alignment, for as long as nothing else has moved, locked or unlocked the overlay. */
 	undoable: { before: OpenDrawing; after: OpenDrawing } | null
-	isRealignmentOffered: boolean
 }
 
 type Search = (input: SearchInput) => Promise<SearchResult>
@@ -32,8 +31,8 @@ type Search = (input: SearchInput) => Promise<SearchResult>
 /** Moves the overlay to where the camera finds the sheet. Each action resolves true if it did. */
 export class AlignmentModel extends Store<Snapshot> {
 	constructor(private readonly dependencies: Dependencies) {
-		super({ status: 'idle', undoable: null, isRealignmentOffered: false })
-		dependencies.drawing.subscribe(() => this.clearOutdatedState())
+		super({ status: 'idle', undoable: null })
+		dependencies.drawing.subscribe(() => this.clearOutdatedUndo())
 	}
 
 	fitToPage(): Promise<boolean> {
@@ -56,51 +55,50 @@ export class AlignmentModel extends Store<Snapshot> {
 		this.dependencies.drawing.replacePlacement(undoable.before.overlay, undoable.before.anchor)
 	}
 
-	/** Only offers: a locked overlay never moves without a tap. */
-	offerRealignment(): void {
-		if (this.dependencies.drawing.getSnapshot().overlay.locked)
-			this.updateSnapshot({ isRealignmentOffered: true })
-	}
-
 	dismissResult(): void {
 		if (this.getSnapshot().status !== 'working') this.updateSnapshot({ status: 'idle' })
 	}
 
 	private async runAlignment(kind: AlignmentKind, search: Search): Promise<boolean> {
 		if (this.getSnapshot().status === 'working') return false
-		this.updateSnapshot({ status: 'working', isRealignmentOffered: false })
-		const advice = await this.applySearch(search).catch(describeCaptureError)
-		if (advice)
-			this.dependencies.showNotice({
-				kind: 'info',
-				title: alignmentText[kind].failed,
-				detail: advice
-			})
-		this.updateSnapshot({ status: advice ? 'declined' : 'succeeded' })
-		return !advice
-	}
-
-	/** Returns null after moving the overlay. Otherwise returns the advice for the user. */
-	private async applySearch(search: Search): Promise<string | null> {
 		const { services, referenceSize, drawing, anchorCamera } = this.dependencies
+		const { advice } = alignmentText
 		const before = drawing.getSnapshot()
-		const anchor = await anchorCamera.captureAnchor()
-		if (!anchor.anchorMatchesPreview) return alignmentText.advice.noFrame
+		this.updateSnapshot({ status: 'working' })
+		try {
+			const anchor = await anchorCamera.captureAnchor()
+			if (!anchor.anchorMatchesPreview) return this.declineAlignment(kind, advice.noFrame)
 
-		const result = await search({ services, referenceSize, placement: before.overlay, anchor })
-		if ('declineReason' in result) return alignmentText.advice[result.declineReason]
-		if (!drawing.isUnmovedSince(before)) return alignmentText.advice.interrupted
+			const result = await search({ services, referenceSize, placement: before.overlay, anchor })
+			if ('declineReason' in result)
+				return this.declineAlignment(kind, advice[result.declineReason])
+			if (!drawing.isUnmovedSince(before)) return this.declineAlignment(kind, advice.interrupted)
 
-		drawing.replacePlacement(result.placement, anchor)
-		this.updateSnapshot({ undoable: { before, after: drawing.getSnapshot() } })
-		return null
+			drawing.replacePlacement(result.placement, anchor)
+			this.updateSnapshot({
+				status: 'succeeded',
+				undoable: { before, after: drawing.getSnapshot() }
+			})
+			return true
+		} catch (error) {
+			return this.declineAlignment(kind, describeCaptureError(error))
+		}
 	}
 
-	private clearOutdatedState(): void {
-		const { drawing } = this.dependencies
-		const { undoable, isRealignmentOffered } = this.getSnapshot()
-		if (undoable && !drawing.isUnmovedSince(undoable.after)) this.updateSnapshot({ undoable: null })
-		if (isRealignmentOffered && !drawing.getSnapshot().overlay.locked)
-			this.updateSnapshot({ isRealignmentOffered: false })
+	private declineAlignment(kind: AlignmentKind, advice: string): false {
+		this.dependencies.showNotice({
+			kind: 'info',
+			title: alignmentText[kind].failed,
+			detail: advice
+		})
+		this.updateSnapshot({ status: 'declined' })
+		return false
+	}
+
+	private clearOutdatedUndo(): void {
+		const { undoable } = this.getSnapshot()
+		if (undoable && !this.dependencies.drawing.isUnmovedSince(undoable.after)) {
+			this.updateSnapshot({ undoable: null })
+		}
 	}
 }

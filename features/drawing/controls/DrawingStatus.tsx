@@ -1,9 +1,8 @@
 import { StatusPill } from '../../../core/components/StatusPill'
-import { Touchable } from '../../../core/components/Touchable'
-import { alignmentText } from '../../../core/i18n/alignmentText'
 import { drawingText } from '../../../core/i18n/drawingText'
 import type { OpenDrawing } from '../../../core/storage/schemas/drawing'
 import { useSnapshot } from '../../../core/store/useSnapshot'
+import { RealignmentOffer } from '../alignment/RealignmentOffer'
 import { useDrawingSession } from '../session/DrawingSessionContext'
 import { RecordingStatus } from './RecordingStatus'
 
@@ -24,19 +23,13 @@ export function DrawingStatus() {
 	const drawing = useSnapshot(session.drawing)
 	const view = useSnapshot(session.view)
 	const { startedAtMs, withAudio } = useSnapshot(session.recorder)
-	const { isRealignmentOffered } = useSnapshot(session.alignment)
+	const { hasMoved } = useSnapshot(session.movement)
 	const isRendering = useSnapshot(session.overlayImage).status === 'rendering'
 	const summary = summarizeView(drawing)
 
 	if (startedAtMs !== null)
 		return <RecordingStatus startedAtMs={startedAtMs} withAudio={withAudio} />
-	if (isRealignmentOffered) {
-		return (
-			<Touchable hitSlop={4} onPress={() => session.alignment.realignOverlay()}>
-				<StatusPill icon="vibrate" iconColor="warning" text={alignmentText.offer} />
-			</Touchable>
-		)
-	}
+	if (hasMoved && drawing.overlay.locked && !view.isEditingKeyPoints) return <RealignmentOffer />
 	if (isRendering) return <StatusPill icon="timer-sand" text={text.preparing} />
 	if (view.isZooming) return <StatusPill icon="magnify-plus-outline" text={text.zoom} />
 	if (view.isEditingKeyPoints) return <StatusPill icon="gesture-tap" text={text.keyPoints} />

@@ -15,6 +15,7 @@ export function ExitPrompt() {
 	const session = useDrawingSession()
 	const { exit } = session
 	const { prompt, isClosed } = useSnapshot(exit)
+	const isAligning = useSnapshot(session.alignment).status === 'working'
 	const goBack = useGoBack()
 	const dismissPrompt = () => exit.dismissPrompt()
 
@@ -29,7 +30,12 @@ export function ExitPrompt() {
 	if (prompt === 'savePoint') {
 		return (
 			<Sheet title={text.saveTitle} hint={text.saveMessage} onClose={dismissPrompt}>
-				<Button icon="bookmark-plus" label={text.save} onPress={() => exit.savePointAndClose()} />
+				<Button
+					icon="bookmark-plus"
+					label={text.save}
+					busy={isAligning}
+					onPress={() => exit.savePointAndClose()}
+				/>
 				<Button variant="neutral" label={text.skip} onPress={() => exit.closeDrawing()} />
 			</Sheet>
 		)

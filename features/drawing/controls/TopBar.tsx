@@ -13,8 +13,9 @@ import { DrawingStatus } from './DrawingStatus'
 export function TopBar() {
 	const insets = useSafeAreaInsets()
 	const { view, resume, recorder, exit } = useDrawingSession()
-	const { torchOn } = useSnapshot(view)
+	const { torchOn, isZooming, isOverlayHidden } = useSnapshot(view)
 	const isResuming = useSnapshot(resume).step !== 'finished'
+	const hasResumeSteps = isResuming && !isZooming && !isOverlayHidden
 	// Changing a camera prop can end a recording on Android.
 	const isRecording = useSnapshot(recorder).phase !== 'idle'
 	return (
@@ -25,7 +26,7 @@ export function TopBar() {
 				label={drawingText.close}
 				onPress={() => exit.requestExit('closeButton')}
 			/>
-			<View style={styles.status}>{isResuming ? <ResumeSteps /> : <DrawingStatus />}</View>
+			<View style={styles.status}>{hasResumeSteps ? <ResumeSteps /> : <DrawingStatus />}</View>
 			<TorchButton
 				torchOn={torchOn}
 				disabled={isRecording}

@@ -25,7 +25,7 @@ test.each([
 	)
 
 	const after = createOverlayMatrix(
-		{ ...before, ...followFingers(before, START, END) },
+		{ ...before, ...followFingers(before, REFERENCE_SIZE, START, END) },
 		REFERENCE_SIZE
 	)
 
@@ -33,20 +33,38 @@ test.each([
 })
 
 test('one finger only translates', () => {
-	const changes = followFingers(DEFAULT_PLACEMENT, [START[0]], [END[0]])
+	const changes = followFingers(DEFAULT_PLACEMENT, REFERENCE_SIZE, [START[0]], [END[0]])
 
 	expect(changes).toEqual({ ...matchPoint({ x: 280, y: 530 }), scale: 1, rotationDeg: 0 })
 })
 
 test('a pinch stops at the maximum scale', () => {
-	expect(followFingers({ ...DEFAULT_PLACEMENT, scale: 9 }, START, END).scale).toBe(10)
+	expect(followFingers({ ...DEFAULT_PLACEMENT, scale: 9 }, REFERENCE_SIZE, START, END).scale).toBe(
+		10
+	)
 })
 
 test('a drag past the horizon moves the reference a bounded distance', () => {
 	const tilted = { ...DEFAULT_PLACEMENT, pageAngleDeg: 75 }
 
-	const { y } = followFingers(tilted, [{ x: 360, y: 640 }], [{ x: 360, y: 0 }])
+	const { y } = followFingers(tilted, REFERENCE_SIZE, [{ x: 360, y: 640 }], [{ x: 360, y: 0 }])
 
 	expect(y).toBeLessThan(tilted.y)
 	expect(y).toBeGreaterThan(-5000)
+})
+
+test('a drag near the horizon moves the reference as far as the finger', () => {
+	const tilted = { ...DEFAULT_PLACEMENT, pageAngleDeg: 75 }
+	const getCenterY = placement =>
+		projectPoint(createOverlayMatrix(placement, REFERENCE_SIZE), { x: 0.5, y: 0.5 }).y
+
+	const changes = followFingers(tilted, REFERENCE_SIZE, [{ x: 360, y: 440 }], [{ x: 360, y: 500 }])
+
+	expect(getCenterY({ ...tilted, ...changes }) - getCenterY(tilted)).toBeCloseTo(60)
+})
+
+test('a drag cannot push the whole reference out of view', () => {
+	expect(
+		followFingers(DEFAULT_PLACEMENT, REFERENCE_SIZE, [{ x: 10, y: 470 }], [{ x: 700, y: 470 }])
+	).toEqual({})
 })

@@ -1,10 +1,12 @@
 import { CAMERA_CENTER } from '../../../core/geometry/cameraSpace'
-import type { Point } from '../../../core/geometry/point'
+import { projectPoint, type Matrix3 } from '../../../core/geometry/matrix'
+import { getDistance, subtractPoints, type Point } from '../../../core/geometry/point'
 import { clampValue, normalizeAngle } from '../../../core/geometry/scalar'
+import type { Size } from '../../../core/geometry/size'
 import { applyTouchDelta, computeTouchDelta } from '../../../core/geometry/touchDelta'
 import { DRAWING_RANGES, type Placement } from '../../../core/storage/schemas/drawing'
-import { createPageMatrix } from './overlayMatrix'
-import { unprojectPoint } from './projection'
+import { createOverlayMatrix, createPageMatrix } from './overlayMatrix'
+import { offsetProjectedPoint, unprojectPoint } from './projection'
 
 /** Centered in the part of the camera view that the header and the tool panel leave free. */
 export const DEFAULT_PLACEMENT: Placement = {
@@ -17,11 +19,29 @@ export const DEFAULT_PLACEMENT: Placement = {
 	pageHomography: null
 }
 
-/**
- * Returns the changes that keep the reference under fingers that moved from `previous` to
- * `current`, both in camera coordinates. The motion happens within the page plane.
- */
-export function followFingers(
+/** Returns the point of the reference, in camera coordinates, that is closest to `point` on the page. */
+function findClosestReferencePoint(overlayMatrix: Matrix3, point: Point): Point | null {
+	'worklet'
+	const { x, y } = unprojectPoint(overlayMatrix, point)
+	return projectPoint(overlayMatrix, { x: clampValue(x, 0, 1), y: clampValue(y, 0, 1) })
+}
+
+function isOnReference(overlayMatrix: Matrix3, point: Point): boolean {
+	'worklet'
+	const closest = findClosestReferencePoint(overlayMatrix, point)
+	return closest !== null && getDistance(closest, point) < 1
+}
+
+function isInCameraView(overlayMatrix: Matrix3): boolean {
+	'worklet'
+	const closest = findClosestReferencePoint(overlayMatrix, CAMERA_CENTER)
+	if (!closest) return false
+	const offset = subtractPoints(closest, CAMERA_CENTER)
+	return Math.abs(offset.x) <= CAMERA_CENTER.x && Math.abs(offset.y) <= CAMERA_CENTER.y
+}
+
+/** Moves the page's points with the fingers that hold them. */
+function moveWithinPage(
 	placement: Placement,
 	previous: Point[],
 	current: Point[]
@@ -32,15 +52,37 @@ export function followFingers(
 		previous.map(point => unprojectPoint(pageMatrix, point)),
 		current.map(point => unprojectPoint(pageMatrix, point))
 	)
-	const scale = clampValue(
-		placement.scale * delta.scale,
-		DRAWING_RANGES.scale.min,
-		DRAWING_RANGES.scale.max
-	)
+	const { min, max } = DRAWING_RANGES.scale
+	const scale = clampValue(placement.scale * delta.scale, min, max)
 	const center = applyTouchDelta({ ...delta, scale: scale / placement.scale }, placement)
 	return {
 		...center,
 		scale,
 		rotationDeg: normalizeAngle(placement.rotationDeg + delta.rotationDeg)
 	}
+}
+
+/**
+ * Returns the changes for fingers that moved from `previous` to `current`, both in camera
+ * coordinates. A step that would take all of the reference out of view changes nothing.
+ */
+export function followFingers(
+	placement: Placement,
+	referenceSize: Size,
+	previous: Point[],
+	current: Point[]
+): Partial<Placement> {
+	'worklet'
+	const matrix = createOverlayMatrix(placement, referenceSize)
+	// Near the horizon, a short drag beside the reference spans a long distance on the page.
+	const isDragBeside = previous.length === 1 && !isOnReference(matrix, previous[0])
+	const changes = isDragBeside
+		? offsetProjectedPoint(
+				createPageMatrix(placement),
+				placement,
+				subtractPoints(current[0], previous[0])
+			)
+		: moveWithinPage(placement, previous, current)
+	const nextMatrix = createOverlayMatrix({ ...placement, ...changes }, referenceSize)
+	return isInCameraView(matrix) && !isInCameraView(nextMatrix) ? {} : changes
 }

@@ -1,4 +1,6 @@
+import type { ShowNotice } from '../../../core/components/toast/notice'
 import type { Point } from '../../../core/geometry/point'
+import { drawingText } from '../../../core/i18n/drawingText'
 import { createId } from '../../../core/storage/createId'
 import type { KeyPoint } from '../../../core/storage/schemas/drawing'
 import { Store } from '../../../core/store/Store'
@@ -14,13 +16,17 @@ type Snapshot = {
 
 /** Edits the key points of `drawing`. Positions are in reference coordinates. */
 export class KeyPointEditor extends Store<Snapshot> {
-	constructor(private readonly drawing: DrawingDocument) {
+	constructor(
+		private readonly drawing: DrawingDocument,
+		private readonly showNotice: ShowNotice
+	) {
 		super({ selectedId: null, undoStack: [] })
 	}
 
-	/** Ignores a position outside the reference. */
 	addPoint({ x, y }: Point): void {
-		if (x < 0 || x > 1 || y < 0 || y > 1) return
+		if (x < 0 || x > 1 || y < 0 || y > 1) {
+			return this.showNotice({ kind: 'info', title: drawingText.keyPoints.outside })
+		}
 		const point = { id: createId(), draftId: this.drawing.getSnapshot().id, x, y }
 		this.applyEdit([...this.getPoints(), point], point.id)
 	}

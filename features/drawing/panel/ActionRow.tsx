@@ -9,6 +9,7 @@ import { useSnapshot } from '../../../core/store/useSnapshot'
 import { CENTERED_COLUMN } from '../../../core/theme/layout'
 import { useAppTheme } from '../../../core/theme/ThemeContext'
 import { useDrawingSession } from '../session/DrawingSessionContext'
+import { useLiveValues } from '../stage/LiveValues'
 import { CaptionedAction } from './CaptionedAction'
 import { PhotoAction } from './PhotoAction'
 import { usePanelLayout } from './usePanelLayout'
@@ -18,6 +19,7 @@ export function ActionRow({ marginTop }: { marginTop: number }) {
 	const { entitlement } = useStores()
 	const runWhenEntitled = useEntitlementGuard()
 	const session = useDrawingSession()
+	const live = useLiveValues()
 	const { locked } = useSnapshot(session.drawing).overlay
 	const { actionRowHeight, bottomPadding } = usePanelLayout()
 	const lockLabel = locked ? drawingText.actions.unlock : drawingText.actions.lock
@@ -30,8 +32,10 @@ export function ActionRow({ marginTop }: { marginTop: number }) {
 
 	function toggleLock() {
 		playHaptic('lock')
-		if (locked) session.unlockOverlay()
-		else void session.lockOverlay()
+		if (locked) return session.unlockOverlay()
+		// Another finger can still be holding the reference, with its gesture uncommitted.
+		session.drawing.updatePlacement(live.overlay.get())
+		void session.lockOverlay()
 	}
 
 	return (

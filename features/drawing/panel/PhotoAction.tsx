@@ -11,11 +11,13 @@ const { takePhoto, photoHint, savePoint, stop, stopRecording } = drawingText.act
 
 /** The photo button: a photo, a recovery point while locked, a video when held, then Stop. */
 export function PhotoAction() {
-	const { drawing, photo, recovery, recorder } = useDrawingSession()
+	const { drawing, photo, recovery, recorder, alignment } = useDrawingSession()
 	const { locked } = useSnapshot(drawing).overlay
 	const { isTakingPhoto } = useSnapshot(photo)
 	const { isSaving } = useSnapshot(recovery)
 	const { phase } = useSnapshot(recorder)
+	// A point saved now would pair the new view with the placement that is about to change.
+	const isAligning = useSnapshot(alignment).status === 'working'
 	const { shutterSize } = usePanelLayout()
 	const isCameraReady = useCameraStatus().status === 'ready'
 
@@ -48,7 +50,7 @@ export function PhotoAction() {
 				label: savePoint,
 				icon: 'bookmark-plus',
 				color: 'accent',
-				busy: isSaving
+				busy: isSaving || isAligning
 			} as const
 		}
 		return {

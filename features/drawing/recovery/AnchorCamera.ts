@@ -9,10 +9,10 @@ import type { TiltMonitor } from './TiltMonitor'
 /** The tap that asks for an anchor also shakes the phone's support. */
 const SETTLE_DELAY_MS = 300
 
-/** Captures anchors. Replaced photos stay on disk for Undo until the camera is closed. */
+/** Captures anchors. Replaced photos stay on disk for Undo until the session ends. */
 export class AnchorCamera {
 	private readonly knownPaths: string[]
-	private isOpen = false
+	private isSessionActive = false
 
 	constructor(
 		private readonly services: Pick<Services, 'camera' | 'fileStorage'>,
@@ -22,11 +22,11 @@ export class AnchorCamera {
 		this.knownPaths = drawings.listUsedFiles()
 	}
 
-	/** Returns the function that closes the camera and deletes the photos that no record uses. */
-	openCamera(): () => void {
-		this.isOpen = true
+	/** Returns the function that ends the session and deletes the photos that no record uses. */
+	startSession(): () => void {
+		this.isSessionActive = true
 		return () => {
-			this.isOpen = false
+			this.isSessionActive = false
 			this.drawings.deleteUnusedAnchors(this.knownPaths)
 		}
 	}
@@ -37,7 +37,8 @@ export class AnchorCamera {
 		const frame = await camera.captureFrame(CAMERA_SIZE.height)
 		const path = `${this.drawings.fileDirectory}/${createId()}.jpg`
 		try {
-			if (!this.isOpen) throw new Error('The session ended before its anchor photo arrived')
+			if (!this.isSessionActive)
+				throw new Error('The session ended before its anchor photo arrived')
 			fileStorage.moveTemporaryFile(frame.uri, path)
 		} finally {
 			fileStorage.deleteTemporaryFile(frame.uri)

@@ -54,6 +54,16 @@ test('Undo restores the previous point with its photo', async () => {
 	expect(services.fileStorage.hasFile(first.anchorPhotoUri)).toBe(true)
 })
 
+test('Undo restores the anchor that Realign compares with', async () => {
+	const { session, notices } = await createDraftFixture()
+	const { anchor } = session.drawing.getSnapshot()
+	await runUntilSettled(session.recovery.savePoint())
+
+	notices.at(-1).action.onPress()
+
+	expect(session.drawing.getSnapshot().anchor).toEqual(anchor)
+})
+
 test.each([
 	['photo', services => services.settings.updateSettings({ freeByteCount: 2000 })],
 	['record', services => (services.keyValueStorage.failWrites = true)]

@@ -10,6 +10,7 @@ import { KeyPointEditor } from '../keyPoints/KeyPointEditor'
 import { PhotoModel } from '../photo/PhotoModel'
 import { RecorderModel } from '../recording/RecorderModel'
 import { AnchorCamera } from '../recovery/AnchorCamera'
+import { MovementMonitor } from '../recovery/MovementMonitor'
 import { RecoveryModel } from '../recovery/RecoveryModel'
 import { TiltMonitor } from '../recovery/TiltMonitor'
 import { ResumeModel } from '../resume/ResumeModel'
@@ -34,6 +35,7 @@ export class DrawingSession {
 	readonly overlayImage: OverlayImageModel
 	readonly keyPoints: KeyPointEditor
 	readonly tilt: TiltMonitor
+	readonly movement: MovementMonitor
 	readonly recovery: RecoveryModel
 	readonly resume: ResumeModel
 	readonly alignment: AlignmentModel
@@ -41,6 +43,7 @@ export class DrawingSession {
 	readonly recorder: RecorderModel
 	readonly exit: ExitModel
 	private readonly anchorCamera: AnchorCamera
+	private isActive = false
 
 	constructor(
 		environment: Environment,
@@ -48,14 +51,19 @@ export class DrawingSession {
 		reference: Reference,
 		isResuming: boolean
 	) {
-		const { services, stores, showNotice } = environment
+		const { services, stores } = environment
+		// Only a capture's result is still of interest after the screen has closed.
+		const showNotice: ShowNotice = notice => {
+			if (this.isActive) environment.showNotice(notice)
+		}
 		const { drawings } = stores
 		const referenceSize = { width: reference.width, height: reference.height }
 		const unlocked = { ...initial, overlay: { ...initial.overlay, locked: false } }
 		const drawing = new DrawingDocument(unlocked, drawings, showNotice)
 		const tilt = new TiltMonitor(services.tiltSensor)
+		const movement = new MovementMonitor(drawing, tilt)
 		const anchorCamera = new AnchorCamera(services, drawings, tilt)
-		const overlayImage = new OverlayImageModel(services, reference)
+		const overlayImage = new OverlayImageModel({ services, reference, drawing, showNotice })
 		const openQueue = async () => {
 			// On iOS, unmounting the camera discards a recording that has not finished.
 			await this.recorder.stopRecording('left')
@@ -67,8 +75,9 @@ export class DrawingSession {
 		this.tilt = tilt
 		this.anchorCamera = anchorCamera
 		this.overlayImage = overlayImage
-		this.keyPoints = new KeyPointEditor(drawing)
-		this.recovery = new RecoveryModel({ drawing, drawings, anchorCamera, showNotice })
+		this.keyPoints = new KeyPointEditor(drawing, showNotice)
+		this.movement = movement
+		this.recovery = new RecoveryModel({ drawing, drawings, anchorCamera, movement, showNotice })
 		this.resume = new ResumeModel(drawing, isResuming)
 		this.alignment = new AlignmentModel({
 			services,
@@ -96,21 +105,19 @@ export class DrawingSession {
 
 	/** Starts the session's side effects. Returns the function that ends them. */
 	startSession(): () => void {
-		const renderOverlay = () =>
-			void this.overlayImage.renderSource(this.drawing.getSnapshot().overlay)
-		const unsubscribeFromDrawing = this.drawing.subscribe(renderOverlay)
-		const stopMonitoringTilt = this.tilt.startMonitoring(() => this.alignment.offerRealignment())
-		const closeAnchorCamera = this.anchorCamera.openCamera()
-		renderOverlay()
+		this.isActive = true
+		const stopRendering = this.overlayImage.startRendering()
+		const stopMonitoringTilt = this.tilt.startMonitoring(() => this.movement.reportMovement())
+		const endAnchorSession = this.anchorCamera.startSession()
 		// Resume writes nothing until it is finished, so that leaving it early changes nothing.
 		if (this.resume.getSnapshot().step === 'finished') this.drawing.startAutosave()
 
 		return () => {
-			unsubscribeFromDrawing()
-			stopMonitoringTilt()
-			closeAnchorCamera()
+			this.isActive = false
 			this.drawing.stopAutosave()
-			this.overlayImage.disposeImages()
+			stopRendering()
+			stopMonitoringTilt()
+			endAnchorSession()
 		}
 	}
 

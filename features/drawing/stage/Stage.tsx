@@ -26,7 +26,7 @@ export function Stage() {
 
 	const zoomTouches = useZoomTouches()
 	const keyPointTouches = useKeyPointTouches()
-	const placementTouches = usePlacementTouches(hasGuideHandles)
+	const placementTouches = usePlacementTouches(isPlacing, hasGuideHandles)
 
 	function selectTouchHandlers(): TouchHandlers {
 		if (isZooming) return zoomTouches

@@ -1,3 +1,4 @@
+import { useEffect } from 'react'
 import { useSharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
@@ -12,13 +13,28 @@ import { toCameraPoint } from '../geometry/viewport'
 import { useDrawingSession } from '../session/DrawingSessionContext'
 import { useLiveValues } from './LiveValues'
 
-/** Drags, pinches and rotates the reference, or drags the guide handle under the first finger. */
-export function usePlacementTouches(hasGuideHandles: boolean): TouchHandlers {
-	const { drawing } = useDrawingSession()
+const NO_HANDLE = -1
+
+/** Drags, pinches and rotates the reference, or drags the guide handle under a single finger. */
+export function usePlacementTouches(isActive: boolean, hasGuideHandles: boolean): TouchHandlers {
+	const { drawing, referenceSize } = useDrawingSession()
 	const { overlay, guides, viewport, screenMatrix } = useLiveValues()
-	const handleIndex = useSharedValue(-1)
+	const handleIndex = useSharedValue(NO_HANDLE)
 	const commitPlacement = (placement: Placement) => drawing.updatePlacement(placement)
 	const commitGuides = (changes: Guides) => drawing.updateGuides(changes)
+
+	// A mode change during a gesture skips `onEnd`, so the uncommitted movement is discarded.
+	useEffect(() => {
+		if (isActive) return
+		overlay.set(drawing.getSnapshot().overlay)
+		guides.set(drawing.getSnapshot().guides)
+	}, [isActive, drawing, overlay, guides])
+
+	const releaseHandle = () => {
+		'worklet'
+		if (handleIndex.get() !== NO_HANDLE) scheduleOnRN(commitGuides, guides.get())
+		handleIndex.set(NO_HANDLE)
+	}
 
 	return {
 		onStart: point => {
@@ -28,19 +44,23 @@ export function usePlacementTouches(hasGuideHandles: boolean): TouchHandlers {
 		},
 		onMove: (previous, current) => {
 			'worklet'
+			if (current.length > 1) releaseHandle()
 			const index = handleIndex.get()
-			const handle = index < 0 ? undefined : listGuideHandles(guides.get()).at(index)
+			const handle = index === NO_HANDLE ? undefined : listGuideHandles(guides.get()).at(index)
 			if (handle) {
-				const position = offsetProjectedPoint(
-					screenMatrix.get(),
-					handle,
-					subtractPoints(current[0], previous[0])
+				const offset = subtractPoints(current[0], previous[0])
+				guides.set(
+					moveGuideHandle(
+						guides.get(),
+						index,
+						offsetProjectedPoint(screenMatrix.get(), handle, offset)
+					)
 				)
-				guides.set(moveGuideHandle(guides.get(), index, position))
 				return
 			}
 			const changes = followFingers(
 				overlay.get(),
+				referenceSize,
 				previous.map(point => toCameraPoint(viewport.get(), point)),
 				current.map(point => toCameraPoint(viewport.get(), point))
 			)
@@ -48,8 +68,8 @@ export function usePlacementTouches(hasGuideHandles: boolean): TouchHandlers {
 		},
 		onEnd: () => {
 			'worklet'
-			if (handleIndex.get() < 0) scheduleOnRN(commitPlacement, overlay.get())
-			else scheduleOnRN(commitGuides, guides.get())
+			releaseHandle()
+			scheduleOnRN(commitPlacement, overlay.get())
 		}
 	}
 }
