@@ -1,7 +1,7 @@
+import { createLine, getOffset, type Line } from '../../geometry/line'
 import type { Point } from '../../geometry/point'
 import { getSignedArea, type Quad } from '../../geometry/quad'
 import type { Size } from '../../geometry/size'
-import { createLine, getOffset, type Line } from '../corners/line'
 import { CELL_PX } from './background'
 
 /** One flag (0 or 1) for each background cell, row-major. */

@@ -1,5 +1,6 @@
 import { estimateAspectRatio } from '../../geometry/aspectRatio'
 import { CAMERA_SIZE } from '../../geometry/cameraSpace'
+import { createLine, intersectLines, type Line } from '../../geometry/line'
 import { projectPoint, type Matrix3 } from '../../geometry/matrix'
 import {
 	countClockwiseTurns,
@@ -9,7 +10,6 @@ import {
 	type Quad
 } from '../../geometry/quad'
 import { toRadians } from '../../geometry/scalar'
-import { createLine, intersectLines, type Line } from '../corners/line'
 import type { SheetEdge } from './edgeTracing'
 import type { Constraint } from './homographyFit'
 import { getAngleCosine } from './sheetOutline'

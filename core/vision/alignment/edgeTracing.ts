@@ -1,4 +1,3 @@
-import type { Point } from '../../geometry/point'
 import {
 	createLine,
 	fitLine,
@@ -7,7 +6,8 @@ import {
 	getPosition,
 	reverseLine,
 	type Line
-} from '../corners/line'
+} from '../../geometry/line'
+import type { Point } from '../../geometry/point'
 import type { RgbaImage } from '../rgbaImage'
 import { computeMedian } from '../statistics'
 import { CELL_PX } from './background'

@@ -1,10 +1,10 @@
+import { createLine, getOffset } from '../../geometry/line'
 import { interpolatePoints, type Point } from '../../geometry/point'
 import { getSignedArea, mapQuad, type Quad } from '../../geometry/quad'
+import type { Boundary } from '../lines/boundaries'
 import type { RgbaImage } from '../rgbaImage'
 import { computeMedian } from '../statistics'
-import type { Boundary } from './boundaries'
-import { createLine, getOffset } from './line'
-import { getBrightness, sampleMeanColor } from './surfaceColor'
+import { getBrightness, sampleMeanColor } from '../surfaceColor'
 
 /** Excludes the boundaries that form the outline itself. */
 const OUTLINE_CLEARANCE_PX = 4

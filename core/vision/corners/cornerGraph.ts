@@ -1,7 +1,7 @@
+import { getAngleSine, getPosition, intersectLines } from '../../geometry/line'
 import type { Point } from '../../geometry/point'
 import { toRadians } from '../../geometry/scalar'
 import type { Size } from '../../geometry/size'
-import { getAngleSine, getPosition, intersectLines } from './line'
 import { getTotalBefore, type SupportedLine } from './lineSupport'
 
 /** Perspective keeps a corner of a usable photo between 45 and 135 degrees. */

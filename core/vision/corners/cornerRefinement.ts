@@ -1,8 +1,8 @@
+import { createLine, fitLine, getPointAt, intersectLines, type Line } from '../../geometry/line'
 import { getDistance, interpolatePoints, type Point } from '../../geometry/point'
 import { mapQuad, type Quad } from '../../geometry/quad'
 import type { RgbaImage } from '../rgbaImage'
-import { createLine, fitLine, getPointAt, intersectLines, type Line } from './line'
-import { getByteIndex } from './surfaceColor'
+import { getByteIndex } from '../surfaceColor'
 
 /** Profiles across each half of a side: enough to outvote a finger or a line of print. */
 const PROFILE_COUNT = 14

@@ -1,15 +1,15 @@
 import { scaleQuad, type Quad } from '../../geometry/quad'
 import type { Size } from '../../geometry/size'
+import { measureBoundaries, type Boundary } from '../lines/boundaries'
+import { detectEdges } from '../lines/edgeMap'
+import { findLineCandidates } from '../lines/lineCandidates'
+import { findSegments } from '../lines/segments'
 import type { RgbaImage } from '../rgbaImage'
 import { isSheetOnBacking, selectBoundariesInside } from './backing'
-import { measureBoundaries, type Boundary } from './boundaries'
 import { buildCornerGraph } from './cornerGraph'
 import { refineCorners } from './cornerRefinement'
-import { detectEdges } from './edgeMap'
-import { findLineCandidates } from './lineCandidates'
 import { measureLineSupport } from './lineSupport'
 import { findBestQuad } from './quadSearch'
-import { findSegments } from './segments'
 
 /** Accidental quads in furniture and texture rarely exceed this; a clear sheet scores about 0.7. */
 const MIN_SHEET_SCORE = 0.42

@@ -1,6 +1,13 @@
+import {
+	getAngleSine,
+	getOffset,
+	getPointAt,
+	getPosition,
+	reverseLine,
+	type Line
+} from '../../geometry/line'
 import { clampValue, toRadians } from '../../geometry/scalar'
-import type { Boundary } from './boundaries'
-import { getAngleSine, getOffset, getPointAt, getPosition, reverseLine, type Line } from './line'
+import type { Boundary } from '../lines/boundaries'
 
 /** Wide enough for the curled end of a side. */
 const MAX_SUPPORT_ANGLE_SINE = Math.sin(toRadians(15))

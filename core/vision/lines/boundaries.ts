@@ -1,8 +1,8 @@
+import { getPointAt, getPosition } from '../../geometry/line'
 import { toRadians } from '../../geometry/scalar'
 import type { RgbaImage } from '../rgbaImage'
-import { getPointAt, getPosition } from './line'
+import { getBrightness, sampleMeanColor, type Color } from '../surfaceColor'
 import type { Segment } from './segments'
-import { getBrightness, sampleMeanColor, type Color } from './surfaceColor'
 
 /** Far enough from an edge to step over a thin line: wood grain, grout or a pencil stroke. */
 const SURFACE_OFFSET_PX = 2.5

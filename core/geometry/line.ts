@@ -1,4 +1,4 @@
-import type { Point } from '../../geometry/point'
+import type { Point } from './point'
 
 /** An infinite line through `origin`. `direction` is a unit vector. */
 export type Line = { readonly origin: Point; readonly direction: Point }

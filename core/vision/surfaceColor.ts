@@ -1,6 +1,6 @@
-import type { Point } from '../../geometry/point'
-import { clampValue } from '../../geometry/scalar'
-import type { RgbaImage } from '../rgbaImage'
+import type { Point } from '../geometry/point'
+import { clampValue } from '../geometry/scalar'
+import type { RgbaImage } from './rgbaImage'
 
 /** Red, green and blue, in 8-bit levels. */
 export type Color = readonly [number, number, number]

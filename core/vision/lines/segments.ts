@@ -1,7 +1,7 @@
+import { createLine, fitLine, getOffset, type Line } from '../../geometry/line'
 import { getDistance, type Point } from '../../geometry/point'
 import { toRadians } from '../../geometry/scalar'
 import { getEdgePoint, type EdgeMap } from './edgeMap'
-import { createLine, fitLine, getOffset, type Line } from './line'
 
 /** How far a pixel's direction may differ from its chain's. Texture beside an edge deflects it. */
 const MAX_DEFLECTION_DEG = 45

@@ -1,7 +1,7 @@
+import { fitLine, getAngleSine, getOffset, getPosition, type Line } from '../../geometry/line'
 import type { Point } from '../../geometry/point'
 import { toRadians } from '../../geometry/scalar'
 import type { Boundary } from './boundaries'
-import { fitLine, getAngleSine, getOffset, getPosition, type Line } from './line'
 
 /** Bounds the quad search, whose cost is quartic. */
 const MAX_LINE_COUNT = 32
