@@ -8,6 +8,11 @@ export function createLine(start: Point, end: Point): Line {
 	return { origin: start, direction: { x: Math.cos(angleRad), y: Math.sin(angleRad) } }
 }
 
+/** Returns the line from each corner of a polygon to the next. */
+export function createSideLines(corners: readonly Point[]): Line[] {
+	return corners.map((corner, index) => createLine(corner, corners[(index + 1) % corners.length]))
+}
+
 export function reverseLine({ origin, direction }: Line): Line {
 	return { origin, direction: { x: -direction.x, y: -direction.y } }
 }
@@ -55,6 +60,10 @@ export function getPointAt({ origin, direction }: Line, position: number, offset
 /** Returns the sine of the clockwise angle from `first` to `second`. */
 export function getAngleSine(first: Line, second: Line): number {
 	return first.direction.x * second.direction.y - first.direction.y * second.direction.x
+}
+
+export function getAngleCosine(first: Line, second: Line): number {
+	return first.direction.x * second.direction.x + first.direction.y * second.direction.y
 }
 
 /** The lines must not be parallel. */

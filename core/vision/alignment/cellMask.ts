@@ -1,4 +1,4 @@
-import { createLine, getOffset, type Line } from '../../geometry/line'
+import { createSideLines, getOffset, type Line } from '../../geometry/line'
 import type { Point } from '../../geometry/point'
 import { getSignedArea, type Quad } from '../../geometry/quad'
 import type { Size } from '../../geometry/size'
@@ -51,8 +51,7 @@ export function clipMaskToLines(
 /** `quad` is convex. It is counterclockwise if the overlay is mirrored. */
 export function clipMaskToQuad(mask: CellMask, quad: Quad): CellMask {
 	const corners = getSignedArea(quad) < 0 ? [...quad].reverse() : quad
-	const sides = corners.map((corner, index) => createLine(corner, corners[(index + 1) % 4]))
-	return clipMaskToLines(mask, sides, 0)
+	return clipMaskToLines(mask, createSideLines(corners), 0)
 }
 
 export function createQuadMask({ width, height }: Size, quad: Quad): CellMask {

@@ -1,6 +1,6 @@
 import { estimateAspectRatio } from '../../geometry/aspectRatio'
 import { CAMERA_SIZE } from '../../geometry/cameraSpace'
-import { createLine, intersectLines, type Line } from '../../geometry/line'
+import { createLine, getAngleCosine, intersectLines, type Line } from '../../geometry/line'
 import { projectPoint, type Matrix3 } from '../../geometry/matrix'
 import {
 	countClockwiseTurns,
@@ -12,7 +12,6 @@ import {
 import { toRadians } from '../../geometry/scalar'
 import type { SheetEdge } from './edgeTracing'
 import type { Constraint } from './homographyFit'
-import { getAngleCosine } from './sheetOutline'
 
 /** Less than half of the smallest angle between two sides, so an edge has at most one match. */
 const MIN_MATCH_COSINE = Math.cos(toRadians(25))

@@ -1,4 +1,4 @@
-import { getOffset, type Line } from '../../geometry/line'
+import { getAngleCosine, getOffset, type Line } from '../../geometry/line'
 import type { Point } from '../../geometry/point'
 import { toRadians } from '../../geometry/scalar'
 import { measureBoundaries } from '../lines/boundaries'
@@ -21,10 +21,6 @@ type Candidate = {
 	readonly edge: SheetEdge
 	/** Points where the edge's line runs over blank paper, as the line of a pencil or arm does. */
 	readonly contradictions: readonly Point[]
-}
-
-export function getAngleCosine(first: Line, second: Line): number {
-	return first.direction.x * second.direction.x + first.direction.y * second.direction.y
 }
 
 /** Returns the straight boundaries of the paper in frame pixels, accurate to about one cell. */

@@ -1,4 +1,4 @@
-import { createLine, getOffset } from '../../geometry/line'
+import { createSideLines, getOffset } from '../../geometry/line'
 import { interpolatePoints, type Point } from '../../geometry/point'
 import { getSignedArea, mapQuad, type Quad } from '../../geometry/quad'
 import type { Boundary } from '../lines/boundaries'
@@ -25,7 +25,7 @@ function measureMedianBrightness(image: RgbaImage, points: readonly Point[]): nu
 }
 
 export function selectBoundariesInside(quad: Quad, boundaries: readonly Boundary[]): Boundary[] {
-	const sides = quad.map((corner, index) => createLine(corner, quad[(index + 1) % 4]))
+	const sides = createSideLines(quad)
 	return boundaries.filter(({ line }) =>
 		sides.every(side => getOffset(side, line.origin) > OUTLINE_CLEARANCE_PX)
 	)

@@ -1,4 +1,5 @@
 import {
+	getAngleCosine,
 	getAngleSine,
 	getOffset,
 	getPointAt,
@@ -44,8 +45,8 @@ function isAlongLine(line: Line, { line: boundaryLine, start, end }: Boundary): 
 	)
 }
 
-function hasShadowOnRight({ direction }: Line, { line, shadowSide }: Boundary): boolean {
-	return shadowSide * (direction.x * line.direction.x + direction.y * line.direction.y) > 0
+function hasShadowOnRight(line: Line, boundary: Boundary): boolean {
+	return boundary.shadowSide * getAngleCosine(line, boundary.line) > 0
 }
 
 /** Writes `boundary` into the profile of `line` wherever it gives the most support so far. */

@@ -1,6 +1,6 @@
-import { DEFAULT_FOCAL_LENGTH_35MM, getFocalLengthPx } from '../../geometry/cameraSpace'
-import { computeHomography } from '../../geometry/homography'
-import { getSignedArea, mapQuad, UNIT_QUAD, type Quad } from '../../geometry/quad'
+import { DEFAULT_FOCAL_LENGTH_35MM } from '../../geometry/cameraSpace'
+import { getSignedArea, type Quad } from '../../geometry/quad'
+import { estimateRectangleSides, getSideLength } from '../../geometry/rectangleSides'
 import type { Size } from '../../geometry/size'
 
 /** A mild preference for size: it selects a frame over its picture, and a sheet over its print. */
@@ -20,16 +20,11 @@ export function computeFramingPrior(quad: Quad, { width, height }: Size): number
 }
 
 /** Returns 1 if `quad` is a rectangle seen in perspective, and less as its corners skew. */
-export function computeRectanglePrior(quad: Quad, { width, height }: Size): number {
-	const focalLength = getFocalLengthPx({ width, height }, DEFAULT_FOCAL_LENGTH_35MM)
-	const cameraQuad = mapQuad(quad, ({ x, y }) => ({
-		x: (x - width / 2) / focalLength,
-		y: (y - height / 2) / focalLength
-	}))
-	const homography = computeHomography(UNIT_QUAD, cameraQuad)
-	if (!homography) return 0
-	// In camera coordinates, the first two columns are the directions of the sheet's axes in space.
-	const [ux, vx, , uy, vy, , uz, vz] = homography
-	const cosine = (ux * vx + uy * vy + uz * vz) / (Math.hypot(ux, uy, uz) * Math.hypot(vx, vy, vz))
+export function computeRectanglePrior(quad: Quad, size: Size): number {
+	const sides = estimateRectangleSides(quad, size, DEFAULT_FOCAL_LENGTH_35MM)
+	if (!sides) return 0
+	const { top, left } = sides
+	const dotProduct = top.x * left.x + top.y * left.y + top.z * left.z
+	const cosine = dotProduct / (getSideLength(top) * getSideLength(left))
 	return 1 - SKEW_PENALTY * cosine ** 2
 }
