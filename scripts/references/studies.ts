@@ -13,7 +13,7 @@ import {
 	createTeapot
 } from './models'
 import { createMaterial } from './raytracer/material'
-import { createPlane, placeModel, type Surface } from './raytracer/scene'
+import { createPlane, instantiateModel, type Surface } from './raytracer/scene'
 import {
 	createCube,
 	createCylinder,
@@ -36,71 +36,97 @@ function createBackdrop(tableColor = '#B4B2AE', wallColor = '#696A6F'): Surface[
 export const SCENE_FACTORIES: Record<string, () => Surface[]> = {
 	sphere: () => [
 		...createBackdrop(),
-		...placeModel(createPlasterCast(createSphere(1.05)), { at: [-0.35, 1.05, 0.3] })
+		...instantiateModel(createPlasterCast(createSphere(1.05)), { position: [-0.35, 1.05, 0.3] })
 	],
 	solids: () => [
 		...createBackdrop(),
-		...placeModel(createPlasterCast(createCube(0.58)), { at: [-0.85, 0.58, 0.1], turnDeg: -48 }),
-		...placeModel(createPlasterCast(createCylinder(0.72, 0, 2.5)), { at: [0.55, 0, -0.5] }),
-		...placeModel(createPlasterCast(createSphere(0.5)), { at: [0.6, 0.5, 1.35] })
+		...instantiateModel(createPlasterCast(createCube(0.58)), {
+			position: [-0.85, 0.58, 0.1],
+			turnDeg: -48
+		}),
+		...instantiateModel(createPlasterCast(createCylinder(0.72, 0, 2.5)), {
+			position: [0.55, 0, -0.5]
+		}),
+		...instantiateModel(createPlasterCast(createSphere(0.5)), { position: [0.6, 0.5, 1.35] })
 	],
 	cylinder: () => [
 		...createBackdrop(),
-		...placeModel(createPlasterCast(createCylinder(0.62, 0.62, 2.15)), { at: [0.45, 0, -0.1] }),
-		...placeModel(createPlasterCast(createTorus(0.62, 0.25)), {
-			at: [-0.52, 0.75, 0.62],
+		...instantiateModel(createPlasterCast(createCylinder(0.62, 0.62, 2.15)), {
+			position: [0.45, 0, -0.1]
+		}),
+		...instantiateModel(createPlasterCast(createTorus(0.62, 0.25)), {
+			position: [-0.52, 0.75, 0.62],
 			tiltDeg: 54,
 			turnDeg: 37
 		})
 	],
 	dodecahedron: () => [
 		...createBackdrop(),
-		...placeModel(createPlasterCast(createDodecahedron(1)), { at: [-0.25, 1, 0.2], turnDeg: 8 })
+		...instantiateModel(createPlasterCast(createDodecahedron(1)), {
+			position: [-0.25, 1, 0.2],
+			turnDeg: 8
+		})
 	],
 	amphora: () => [
 		...createBackdrop(),
-		...placeModel(createAmphora(), { at: [-0.15, 0, 0.8], turnDeg: -12 })
+		...instantiateModel(createAmphora(), { position: [-0.15, 0, 0.8], turnDeg: -12 })
 	],
 	pears: () => [
 		...createBackdrop('#CDBFA6', '#75685C'),
-		...placeModel(createPear('#B5BC48'), { at: [-0.7, 0, 0], scale: 1.12, turnDeg: 140 }),
-		...placeModel(createPear('#DDBE48'), { at: [0.55, 0.02, 1], scale: 0.95, tiltDeg: -7 })
+		...instantiateModel(createPear('#B5BC48'), {
+			position: [-0.7, 0, 0],
+			scale: 1.12,
+			turnDeg: 140
+		}),
+		...instantiateModel(createPear('#DDBE48'), {
+			position: [0.55, 0.02, 1],
+			scale: 0.95,
+			tiltDeg: -7
+		})
 	],
 	jug: () => [
 		...createBackdrop('#C9C2B4', '#6C87B0'),
-		...placeModel(createJug(), { at: [0.05, 0, -0.1], turnDeg: -12 }),
-		...placeModel(createLemon(), { at: [-1, 0.385, 0.95], tiltDeg: 86, turnDeg: 28 }),
-		...placeModel(createLemon(), { at: [0.35, 0.385, 1.55], tiltDeg: -86, turnDeg: -18 })
+		...instantiateModel(createJug(), { position: [0.05, 0, -0.1], turnDeg: -12 }),
+		...instantiateModel(createLemon(), { position: [-1, 0.385, 0.95], tiltDeg: 86, turnDeg: 28 }),
+		...instantiateModel(createLemon(), {
+			position: [0.35, 0.385, 1.55],
+			tiltDeg: -86,
+			turnDeg: -18
+		})
 	],
 	teapot: () => [
 		...createBackdrop('#CFB28C', '#C0AC98'),
-		...placeModel(createTeapot(), { at: [0.05, 0, -0.5], scale: 1.1, turnDeg: 10 }),
-		...placeModel(createTeacup(), { at: [-0.7, 0, 1.4], turnDeg: -15 })
+		...instantiateModel(createTeapot(), { position: [0.05, 0, -0.5], scale: 1.1, turnDeg: 10 }),
+		...instantiateModel(createTeacup(), { position: [-0.7, 0, 1.4], turnDeg: -15 })
 	],
 	eggs: () => [
 		...createBackdrop('#D2CABB', '#887F76'),
-		...placeModel(createBowl(), { at: [0.05, 0, -0.4], scale: 1.15 }),
-		...placeModel(createEgg('#F3EBDD'), {
-			at: [-0.62, 1.02, -0.25],
+		...instantiateModel(createBowl(), { position: [0.05, 0, -0.4], scale: 1.15 }),
+		...instantiateModel(createEgg('#F3EBDD'), {
+			position: [-0.62, 1.02, -0.25],
 			scale: 1.15,
 			tiltDeg: 50,
 			turnDeg: 20
 		}),
-		...placeModel(createEgg('#D9A273'), { at: [0.08, 1.1, -0.85], scale: 1.15, tiltDeg: -25 }),
-		...placeModel(createEgg('#F3EBDD'), {
-			at: [0.5, 1.02, 0],
+		...instantiateModel(createEgg('#D9A273'), {
+			position: [0.08, 1.1, -0.85],
+			scale: 1.15,
+			tiltDeg: -25
+		}),
+		...instantiateModel(createEgg('#F3EBDD'), {
+			position: [0.5, 1.02, 0],
 			scale: 1.15,
 			tiltDeg: -62,
 			turnDeg: 25
 		}),
-		...placeModel(createEgg('#D9A273'), {
-			at: [-0.9, 0.42, 1.25],
+		...instantiateModel(createEgg('#D9A273'), {
+			position: [-0.9, 0.42, 1.25],
 			scale: 1.15,
 			tiltDeg: 90,
 			turnDeg: -25
 		}),
-		...placeModel(createEgg('#F3EBDD'), {
-			at: [0.45, 0.42, 1.7],
+		...instantiateModel(createEgg('#F3EBDD'), {
+			position: [0.45, 0.42, 1.7],
 			scale: 1.15,
 			tiltDeg: -90,
 			turnDeg: -20
@@ -108,13 +134,25 @@ export const SCENE_FACTORIES: Record<string, () => Surface[]> = {
 	],
 	bottle: () => [
 		...createBackdrop('#B99A76', '#D0C3A8'),
-		...placeModel(createBottle(), { at: [-0.05, 0, 0.05], scale: 0.94 }),
-		...placeModel(createApple('#A9BE45'), { at: [-1, 0, 0.85], scale: 0.9, turnDeg: 150 }),
-		...placeModel(createApple('#BE2C26'), { at: [0.65, 0.01, 1.25], tiltDeg: -6, turnDeg: -50 })
+		...instantiateModel(createBottle(), { position: [-0.05, 0, 0.05], scale: 0.94 }),
+		...instantiateModel(createApple('#A9BE45'), {
+			position: [-1, 0, 0.85],
+			scale: 0.9,
+			turnDeg: 150
+		}),
+		...instantiateModel(createApple('#BE2C26'), {
+			position: [0.65, 0.01, 1.25],
+			tiltDeg: -6,
+			turnDeg: -50
+		})
 	],
 	pumpkins: () => [
 		...createBackdrop('#B3A590', '#647B76'),
-		...placeModel(createPumpkin('#E67E26'), { at: [0.25, 0, -0.3], scale: 1.15 }),
-		...placeModel(createPumpkin('#EFE4C8'), { at: [-0.95, 0, 1.4], scale: 0.5, turnDeg: 160 })
+		...instantiateModel(createPumpkin('#E67E26'), { position: [0.25, 0, -0.3], scale: 1.15 }),
+		...instantiateModel(createPumpkin('#EFE4C8'), {
+			position: [-0.95, 0, 1.4],
+			scale: 0.5,
+			turnDeg: 160
+		})
 	]
 }

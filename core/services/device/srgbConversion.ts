@@ -21,7 +21,7 @@ const displayP3Renderer = createImageRenderer(({ width, height }) =>
 	Skia.Surface.MakeOffscreen(width, height, { colorSpace: 'display-p3' })
 )
 
-/** Skia converts a color profile only for a Display P3 surface, so the way to sRGB is through P3. */
+/** Skia converts a color profile only for a Display P3 surface, so P3 is an intermediate step. */
 function convertImageToSrgb(image: SkImage): SkImage {
 	const size = getImageSize(image)
 	const filters = Skia.ColorFilter

@@ -1,6 +1,6 @@
 import { findNearestHit, type Hit, type Surface } from './scene'
 import {
-	addScaled,
+	addScaledVector,
 	createVector,
 	getDotProduct,
 	getViewAxes,
@@ -29,8 +29,10 @@ const AMBIENT_COLOR = createVector(0.055, 0.062, 0.078)
 function isLit(scene: Surface[], { point, normal }: Hit, sample: Sample): boolean {
 	const radius = LIGHT_RADIUS_RAD * Math.sqrt(sample[0])
 	const angleRad = 2 * Math.PI * sample[1]
-	const shifted = addScaled(LIGHT_DIRECTION, LIGHT_AXES.right, radius * Math.cos(angleRad))
-	const direction = normalizeVector(addScaled(shifted, LIGHT_AXES.up, radius * Math.sin(angleRad)))
+	const shifted = addScaledVector(LIGHT_DIRECTION, LIGHT_AXES.right, radius * Math.cos(angleRad))
+	const direction = normalizeVector(
+		addScaledVector(shifted, LIGHT_AXES.up, radius * Math.sin(angleRad))
+	)
 	if (getDotProduct(normal, direction) <= 0) return false
 	return scene.every(surface => surface.intersectRay(point, direction) === Infinity)
 }
@@ -68,7 +70,7 @@ export function sampleIndirectLight(
 	const radius = Math.sqrt(1 - height ** 2)
 	const angleRad = 2 * Math.PI * sample[1]
 	const spherePoint = createVector(radius * Math.cos(angleRad), height, radius * Math.sin(angleRad))
-	const direction = normalizeVector(addScaled(hit.normal, spherePoint, 0.999))
+	const direction = normalizeVector(addScaledVector(hit.normal, spherePoint, 0.999))
 
 	const nextHit = findNearestHit(scene, hit.point, direction)
 	if (!nextHit) return AMBIENT_COLOR
@@ -76,6 +78,6 @@ export function sampleIndirectLight(
 	const nextSample: Sample = [(sample[0] * 97) % 1, (sample[1] * 89) % 1]
 	const indirectLight = sampleIndirectLight(scene, nextHit, nextSample, bounceCount - 1)
 	const visibility = isLit(scene, nextHit, nextSample) ? 1 : 0
-	const light = addScaled(indirectLight, getDirectLight(nextHit), visibility)
+	const light = addScaledVector(indirectLight, getDirectLight(nextHit), visibility)
 	return multiplyVectors(nextHit.surface.getAlbedo(nextHit.point), light)
 }

@@ -9,7 +9,7 @@ import {
 import { DISPLAY_GAMMA } from './material'
 import { findNearestHit, type Surface } from './scene'
 import {
-	addScaled,
+	addScaledVector,
 	createVector,
 	getViewAxes,
 	normalizeVector,
@@ -42,8 +42,8 @@ const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2
 function getViewDirection(column: number, row: number, sizePx: number): Vector {
 	const offsetX = ((column + 0.5) / sizePx - 0.5) * VIEW_SIZE
 	const offsetY = (0.5 - (row + 0.5) / sizePx) * VIEW_SIZE
-	const target = addScaled(
-		addScaled(CAMERA_TARGET, CAMERA_AXES.right, offsetX),
+	const target = addScaledVector(
+		addScaledVector(CAMERA_TARGET, CAMERA_AXES.right, offsetX),
 		CAMERA_AXES.up,
 		offsetY
 	)

@@ -2,7 +2,7 @@ import { toRadians } from '../../../core/geometry/scalar'
 import type { Material } from './material'
 import type { Shape } from './shapes'
 import {
-	addScaled,
+	addScaledVector,
 	createVector,
 	getDotProduct,
 	normalizeVector,
@@ -19,9 +19,9 @@ export type Surface = Material & {
 
 export type Model = { shape: Shape; material: Material }[]
 
-/** The model is scaled, tilted counterclockwise about z, turned about y, then moved to `at`. */
+/** Applied in order: the scale, a counterclockwise tilt about z, a turn about y, the position. */
 type Placement = {
-	at: [number, number, number]
+	position: [number, number, number]
 	scale?: number
 	tiltDeg?: number
 	turnDeg?: number
@@ -34,16 +34,16 @@ const NORMAL_STEP = 0.008
 /** Secondary rays start this far above a surface, so that they do not hit it again. */
 const SURFACE_OFFSET = 0.004
 
-function createInverseTransform({ at, scale = 1, tiltDeg = 0, turnDeg = 0 }: Placement) {
-	const position = createVector(...at)
+function createInverseTransform({ position, scale = 1, tiltDeg = 0, turnDeg = 0 }: Placement) {
+	const center = createVector(...position)
 	const turnCosine = Math.cos(toRadians(turnDeg))
 	const turnSine = Math.sin(toRadians(turnDeg))
 	const tiltCosine = Math.cos(toRadians(tiltDeg))
 	const tiltSine = Math.sin(toRadians(tiltDeg))
 	return (point: Vector): Vector => {
-		const x = (point.x - position.x) / scale
-		const y = (point.y - position.y) / scale
-		const z = (point.z - position.z) / scale
+		const x = (point.x - center.x) / scale
+		const y = (point.y - center.y) / scale
+		const z = (point.z - center.z) / scale
 		const turnedX = x * turnCosine - z * turnSine
 		return {
 			x: turnedX * tiltCosine + y * tiltSine,
@@ -54,8 +54,8 @@ function createInverseTransform({ at, scale = 1, tiltDeg = 0, turnDeg = 0 }: Pla
 }
 
 function createSolid(shape: Shape, material: Material, placement: Placement): Surface {
-	const { at, scale = 1 } = placement
-	const center = createVector(...at)
+	const { position, scale = 1 } = placement
+	const center = createVector(...position)
 	const boundingRadius = shape.extent * scale + SURFACE_OFFSET
 	const toLocalPoint = createInverseTransform(placement)
 	const getDistance = (x: number, y: number, z: number) =>
@@ -92,7 +92,7 @@ function createSolid(shape: Shape, material: Material, placement: Placement): Su
 	}
 }
 
-export function placeModel(model: Model, placement: Placement): Surface[] {
+export function instantiateModel(model: Model, placement: Placement): Surface[] {
 	return model.map(({ shape, material }) => createSolid(shape, material, placement))
 }
 
@@ -120,7 +120,7 @@ export function findNearestHit(scene: Surface[], origin: Vector, direction: Vect
 		}
 	}
 	if (!nearestSurface) return null
-	const point = addScaled(origin, direction, nearestDistance)
+	const point = addScaledVector(origin, direction, nearestDistance)
 	const normal = nearestSurface.getNormal(point)
-	return { surface: nearestSurface, point: addScaled(point, normal, SURFACE_OFFSET), normal }
+	return { surface: nearestSurface, point: addScaledVector(point, normal, SURFACE_OFFSET), normal }
 }

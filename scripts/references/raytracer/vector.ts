@@ -6,7 +6,7 @@ export function createVector(x: number, y: number, z: number): Vector {
 }
 
 /** Returns `base + offset * factor`. */
-export function addScaled(base: Vector, offset: Vector, factor: number): Vector {
+export function addScaledVector(base: Vector, offset: Vector, factor: number): Vector {
 	return createVector(
 		base.x + offset.x * factor,
 		base.y + offset.y * factor,
@@ -15,7 +15,7 @@ export function addScaled(base: Vector, offset: Vector, factor: number): Vector 
 }
 
 export function subtractVectors(first: Vector, second: Vector): Vector {
-	return addScaled(first, second, -1)
+	return addScaledVector(first, second, -1)
 }
 
 export function multiplyVectors(first: Vector, second: Vector): Vector {
@@ -27,7 +27,7 @@ export function scaleVector({ x, y, z }: Vector, factor: number): Vector {
 }
 
 export function interpolateVectors(start: Vector, end: Vector, fraction: number): Vector {
-	return addScaled(start, subtractVectors(end, start), fraction)
+	return addScaledVector(start, subtractVectors(end, start), fraction)
 }
 
 export function getDotProduct(first: Vector, second: Vector): number {

@@ -1,7 +1,7 @@
 import type { ResponseMaps } from './responseMaps'
 import { traceRidges } from './ridgeTracing'
 import { centerStroke } from './strokeCentering'
-import { StrokeIndex } from './StrokeIndex'
+import { StrokeCoverage } from './StrokeCoverage'
 import {
 	createStrokePoints,
 	findRuns,
@@ -86,7 +86,7 @@ export function extractStrokes(maps: ResponseMaps): Stroke[] {
 	const cutoffScore = findCutoffScore(candidates, maps.detail.data.length)
 	const isAboveNoise = (stroke: Stroke) => stroke.score >= cutoffScore * MIN_RELATIVE_SCORE
 
-	const visibleDetails = new StrokeIndex(maps.detail)
+	const visibleDetails = new StrokeCoverage(maps.detail)
 	const details: Stroke[] = []
 	for (const { points, score } of candidates.filter(isAboveNoise)) {
 		const centered = centerStroke(maps.luminance, points)

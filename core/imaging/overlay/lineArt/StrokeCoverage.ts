@@ -7,7 +7,7 @@ const CELL_SIZE_PX = 2.5
 const MIN_PARALLEL_COSINE = 0.75
 
 /** A grid of accepted stroke points that finds the parts of a stroke that are not yet drawn. */
-export class StrokeIndex {
+export class StrokeCoverage {
 	private readonly columnCount: number
 	private readonly pointsByCell = new Map<number, StrokePoint>()
 
