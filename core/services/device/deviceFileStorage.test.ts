@@ -8,9 +8,6 @@ import { Image } from '../../../dev/jest/native/expoImage.mock'
 import { PLATFORMS, setPlatform } from '../../../dev/jest/native/platform'
 import { deviceFileStorage as storage } from './deviceFileStorage'
 
-jest.mock('expo-file-system', () =>
-	jest.requireActual('../../../dev/jest/native/expoFileSystem.mock')
-)
 jest.mock('expo-image', () => jest.requireActual('../../../dev/jest/native/expoImage.mock'))
 
 const BYTES = Uint8Array.of(1, 2, 3, 4)

@@ -9,10 +9,6 @@ import {
 import { createCodedError, PLATFORMS, setPlatform } from '../../../dev/jest/native/platform'
 import { createDeviceFolderSink } from './deviceFolderSink'
 
-jest.mock('expo-file-system', () =>
-	jest.requireActual('../../../dev/jest/native/expoFileSystem.mock')
-)
-
 const BYTES = Uint8Array.of(1, 2, 3, 4)
 const ANDROID_STORAGE = 'content://com.android.externalstorage.documents/tree'
 const DIRECTORY_URIS = {

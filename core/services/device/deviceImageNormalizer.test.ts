@@ -13,13 +13,7 @@ import { readRgbaPixels } from '../../imaging/imagePixels'
 import { deviceFileStorage } from './deviceFileStorage'
 import { createDeviceImageNormalizer } from './deviceImageNormalizer'
 
-jest.mock('expo-file-system', () =>
-	jest.requireActual('../../../dev/jest/native/expoFileSystem.mock')
-)
 jest.mock('expo-image', () => jest.requireActual('../../../dev/jest/native/expoImage.mock'))
-jest.mock('expo-image-manipulator', () =>
-	jest.requireActual('../../../dev/jest/native/expoImage.mock')
-)
 
 const { normalizeImage } = createDeviceImageNormalizer(deviceFileStorage)
 const OPTIONS = { maxLongEdge: 40, format: 'jpg' }

@@ -5,9 +5,6 @@ import { addMockFile, Paths, resetMockDisk } from '../../../dev/jest/native/expo
 import { createStorageFullError, PLATFORMS, setPlatform } from '../../../dev/jest/native/platform'
 import { createDevicePhotoLibrary } from './devicePhotoLibrary'
 
-jest.mock('expo-file-system', () =>
-	jest.requireActual('../../../dev/jest/native/expoFileSystem.mock')
-)
 // The module's older save functions throw, so the mock has none.
 jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() } }))
 

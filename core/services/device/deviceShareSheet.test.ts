@@ -4,9 +4,6 @@ import { addMockFile, Paths, resetMockDisk } from '../../../dev/jest/native/expo
 import { PLATFORMS, setPlatform } from '../../../dev/jest/native/platform'
 import { deviceShareSheet } from './deviceShareSheet'
 
-jest.mock('expo-file-system', () =>
-	jest.requireActual('../../../dev/jest/native/expoFileSystem.mock')
-)
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 
 describe.each(PLATFORMS)('on %s', platform => {

@@ -3,9 +3,6 @@ import { setPlatform } from '../../../dev/jest/native/platform'
 import { loadBackupExclusionModule } from '../../../modules/backup-exclusion'
 import { excludeDataFromBackups } from './excludeDataFromBackups'
 
-jest.mock('expo-file-system', () =>
-	jest.requireActual('../../../dev/jest/native/expoFileSystem.mock')
-)
 jest.mock('../../../modules/backup-exclusion')
 
 test('iOS excludes the document and MMKV directories', async () => {

@@ -4,14 +4,7 @@ import { resetMockDisk } from '../../../../dev/jest/native/expoFileSystem.mock'
 import { advanceTime, mountDeviceCamera } from '../../../../dev/jest/native/mountDeviceCamera'
 import { PLATFORMS, setPlatform } from '../../../../dev/jest/native/platform'
 
-jest.mock('expo-file-system', () =>
-	jest.requireActual('../../../../dev/jest/native/expoFileSystem.mock')
-)
 jest.mock('expo-image', () => jest.requireActual('../../../../dev/jest/native/expoImage.mock'))
-jest.mock('expo-image-manipulator', () =>
-	jest.requireActual('../../../../dev/jest/native/expoImage.mock')
-)
-jest.mock('expo-camera', () => jest.requireActual('../../../../dev/jest/native/expoCamera.mock'))
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }))
 
 /** Longer than any native start or reconfiguration. */

@@ -18,14 +18,7 @@ import {
 import { PLATFORMS, setPlatform } from '../../../../dev/jest/native/platform'
 import { encodeImage } from '../../../imaging/imageCodec'
 
-jest.mock('expo-file-system', () =>
-	jest.requireActual('../../../../dev/jest/native/expoFileSystem.mock')
-)
 jest.mock('expo-image', () => jest.requireActual('../../../../dev/jest/native/expoImage.mock'))
-jest.mock('expo-image-manipulator', () =>
-	jest.requireActual('../../../../dev/jest/native/expoImage.mock')
-)
-jest.mock('expo-camera', () => jest.requireActual('../../../../dev/jest/native/expoCamera.mock'))
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }))
 
 /** view-shot resolves with a black image unless it copies the camera's surface. */
