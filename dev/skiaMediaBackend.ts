@@ -3,6 +3,7 @@ import { Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia'
 import { limitLongEdge, type Rect, type Size } from '../core/geometry/size'
 import { decodeImage, encodeImage } from '../core/imaging/imageCodec'
 import { getImageSize, resizeImage } from '../core/imaging/imagePixels'
+import { encodeAscii } from '../core/imaging/import/BinaryFile'
 import type { FakeSettings, FakeSettingsStore } from './FakeSettingsStore'
 import { cpuImageRenderer } from './imageRenderer.fake'
 import type { MediaBackend } from './mediaBackend'
@@ -68,7 +69,7 @@ export function createSkiaMediaBackend(settings: FakeSettingsStore): MediaBacken
 		},
 		async encodeVideo(withAudio) {
 			const header = withAudio ? `V_VP8 ${AUDIO_CODEC_ID}` : 'V_VP8'
-			return Uint8Array.from(header, character => character.charCodeAt(0))
+			return Uint8Array.from(encodeAscii(header))
 		},
 		async chooseFile() {
 			const { bytes } = encodeAndDispose(renderScene(SAMPLE_IMAGE_SIZE), 'jpg')

@@ -49,9 +49,7 @@ function renderScene(layers, size = SCENE_SIZE) {
 		canvas.scale(size.width / SCENE_SIZE.width, size.height / SCENE_SIZE.height)
 		const paint = Skia.Paint()
 		for (const { color, polygon } of layers) {
-			const path = Skia.Path.MakeFromSVGString(
-				`M${polygon.map(({ x, y }) => `${x} ${y}`).join('L')}Z`
-			)
+			const path = Skia.Path.Polygon(polygon, true)
 			paint.setColor(Skia.Color(color))
 			canvas.drawPath(path, paint)
 			path.dispose()

@@ -1,5 +1,6 @@
-import { useEffect, useRef, useSyncExternalStore, type CSSProperties } from 'react'
+import { useEffect, useRef, type CSSProperties } from 'react'
 
+import { useSnapshot } from '../../core/store/useSnapshot'
 import type { FakeSettingsStore } from '../FakeSettingsStore'
 import type { SceneView } from '../mediaBackend'
 import { renderScene } from '../scene/renderScene'
@@ -17,10 +18,7 @@ type Props = SceneView & { settings: FakeSettingsStore }
 /** Draws the scene each time that it changes. */
 export function SceneViewfinder({ settings, size, torchOn }: Props) {
 	const canvasRef = useRef<HTMLCanvasElement>(null)
-	const { scene, sceneImageUri, sheetPose } = useSyncExternalStore(
-		settings.subscribe,
-		settings.getSnapshot
-	)
+	const { scene, sceneImageUri, sheetPose } = useSnapshot(settings)
 	const resolution = window.devicePixelRatio > 1 ? 1.5 : 1
 	const width = size.width * resolution
 	const height = size.height * resolution

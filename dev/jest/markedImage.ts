@@ -1,10 +1,9 @@
-import { Skia } from '@shopify/react-native-skia'
-
 import type { Size } from '../../core/geometry/size'
 import { decodeImage, encodeImage } from '../../core/imaging/imageCodec'
 import { readRgbaPixels, resizeImage } from '../../core/imaging/imagePixels'
 import { encodeAscii } from '../../core/imaging/import/BinaryFile'
 import { cpuImageRenderer } from '../imageRenderer.fake'
+import { renderRects } from './testImages'
 
 const QUADRANTS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'] as const
 type Quadrant = (typeof QUADRANTS)[number]
@@ -16,13 +15,10 @@ export function encodeMarkedImage(
 	quadrant: Quadrant = 'topLeft'
 ): Uint8Array {
 	const index = QUADRANTS.indexOf(quadrant)
-	const image = cpuImageRenderer.renderImage(size, canvas => {
-		const paint = Skia.Paint()
-		paint.setColor(Skia.Color('white'))
-		canvas.scale(size.width / 2, size.height / 2)
-		canvas.drawRect({ x: index % 2, y: Math.floor(index / 2), width: 1, height: 1 }, paint)
-	})
-	return encodeImage(image, format)
+	const width = size.width / 2
+	const height = size.height / 2
+	const rect = { x: (index % 2) * width, y: Math.floor(index / 2) * height, width, height }
+	return encodeImage(renderRects(size, 'transparent', [{ ...rect, color: 'white' }]), format)
 }
 
 export function findMarkedQuadrant(bytes: Uint8Array): Quadrant | undefined {

@@ -1,5 +1,3 @@
-import { Skia } from '@shopify/react-native-skia'
-
 import type { Notice } from '../../core/components/toast/notice'
 import type { Size } from '../../core/geometry/size'
 import { withDisposalScope } from '../../core/imaging/disposalScope'
@@ -13,6 +11,7 @@ import type { CaptureContent } from '../../features/scan/export/exportScan'
 import { createFakeServices } from '../createFakeServices'
 import type { FakeSettings } from '../FakeSettingsStore'
 import { cpuImageRenderer } from '../imageRenderer.fake'
+import { renderRects } from './testImages'
 
 type ScanFixture = ReturnType<typeof createScanFixture>
 
@@ -53,10 +52,7 @@ export async function createAppliedScan(settings?: Partial<FakeSettings>) {
 }
 
 export function encodeSolidImage(size: Size, color: string): Uint8Array {
-	return withDisposalScope(track => {
-		const image = cpuImageRenderer.renderImage(size, canvas => canvas.clear(Skia.Color(color)))
-		return encodeImage(track(image), 'png')
-	})
+	return withDisposalScope(track => encodeImage(track(renderRects(size, color)), 'png'))
 }
 
 export function readEncodedSize(bytes: Uint8Array): Size {

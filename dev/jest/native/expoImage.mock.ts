@@ -8,6 +8,7 @@ import { decodeImage, encodeImage } from '../../../core/imaging/imageCodec'
 import { getImageSize, resizeImage } from '../../../core/imaging/imagePixels'
 import { createId } from '../../../core/storage/createId'
 import { cpuImageRenderer } from '../../imageRenderer.fake'
+import { getRotatedSize } from '../../scene/sceneGeometry'
 import { addMockFile, File, mockDisk, Paths } from './expoFileSystem.mock'
 import { createCodedError, createStorageFullError } from './platform'
 
@@ -63,7 +64,7 @@ class ManipulatorContext extends SharedImage {
 
 	rotate(degrees: number) {
 		const { width, height } = this
-		const size = degrees % 180 === 0 ? { width, height } : { width: height, height: width }
+		const size = getRotatedSize({ width, height }, degrees)
 		this.image = cpuImageRenderer.renderImage(size, canvas => {
 			canvas.translate(size.width / 2, size.height / 2)
 			canvas.rotate(degrees, 0, 0)

@@ -1,6 +1,7 @@
 import { captureRef } from 'react-native-view-shot'
 
 import { limitLongEdge } from '../../../geometry/size'
+import { withDisposalScope } from '../../../imaging/disposalScope'
 import { loadImage } from '../../../imaging/imageCodec'
 import { readRgbaPixels, resizeImage } from '../../../imaging/imagePixels'
 import type { CameraFrame } from '../../camera'
@@ -15,15 +16,11 @@ const MAX_BLACK_LEVEL = 2
 
 async function isBlackImage(services: ImageServices, uri: string): Promise<boolean> {
 	const image = await loadImage(services.fileStorage, uri)
-	try {
-		const sample = resizeImage(services.imageRenderer, image, SAMPLE_SIZE)
-		const { data } = readRgbaPixels(sample)
-		sample.dispose()
-		const colorValues = data.filter((_, index) => index % 4 !== 3)
-		return colorValues.every(value => value <= MAX_BLACK_LEVEL)
-	} finally {
-		image.dispose()
-	}
+	const { data } = withDisposalScope(track =>
+		readRgbaPixels(track(resizeImage(services.imageRenderer, track(image), SAMPLE_SIZE)))
+	)
+	const colorValues = data.filter((_, index) => index % 4 !== 3)
+	return colorValues.every(value => value <= MAX_BLACK_LEVEL)
 }
 
 /** Copies Android's preview surface. view-shot ignores a failed copy, so the result is checked. */
