@@ -1,7 +1,11 @@
+const { readdirSync } = require('node:fs')
+const path = require('node:path')
+
 const expoConfig = require('eslint-config-expo/flat')
 const { defineConfig, globalIgnores } = require('eslint/config')
 
-const FEATURES = ['home', 'reference', 'drawing', 'scan', 'captures', 'settings', 'paywall']
+const REPOSITORY_ROOT = path.dirname(require.resolve('./package.json'))
+const FEATURES = readdirSync(path.join(REPOSITORY_ROOT, 'features'))
 const PRODUCTION_FILES = ['index.tsx', '{app,core,features,modules}/**/*.{ts,tsx}']
 const TEST_FILES = ['**/*.test.{ts,tsx}']
 
@@ -24,7 +28,7 @@ const productionZones = [
 		message: 'Production code does not import development code.'
 	},
 	{
-		target: ['./app', './features', './core/!(services)/**', './core/services/*.*'],
+		target: ['./app', './features', './modules', './core/!(services)/**', './core/services/*.*'],
 		from: './core/services/device',
 		message: 'Only the entry points import device services. Use the injected Services.'
 	}
