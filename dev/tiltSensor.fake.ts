@@ -26,11 +26,6 @@ export class FakeTiltSensor implements TiltSensor {
 		}
 	}
 
-	/** Sends one sample of the current tilt without waiting for the timer. */
-	emitSample(): void {
-		this.listeners.forEach(listener => this.sendSample(listener, 0))
-	}
-
 	emitKnock(): void {
 		this.listeners.forEach(listener => this.sendSample(listener, KNOCK_ACCELERATION_G))
 	}
