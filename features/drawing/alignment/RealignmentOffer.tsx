@@ -28,6 +28,11 @@ export function RealignmentOffer() {
 }
 
 const styles = StyleSheet.create({
-	pill: { maxWidth: '100%', borderRadius: RADIUS.round, flexDirection: 'row' },
-	offer: { flexShrink: 1, paddingLeft: 12, justifyContent: 'center' }
+	pill: {
+		maxWidth: '100%',
+		borderRadius: RADIUS.round,
+		flexDirection: 'row',
+		alignItems: 'center'
+	},
+	offer: { flexShrink: 1, alignSelf: 'stretch', paddingLeft: 12, justifyContent: 'center' }
 })

@@ -8,7 +8,14 @@ export function CaptionedAction({ caption, children }: { caption: string; childr
 	return (
 		<View style={styles.column}>
 			<View style={styles.button}>{children}</View>
-			<AppText variant="tool" centered aria-hidden numberOfLines={1} style={styles.caption}>
+			<AppText
+				variant="tool"
+				centered
+				aria-hidden
+				numberOfLines={1}
+				maxFontSizeMultiplier={1.15}
+				style={styles.caption}
+			>
 				{caption}
 			</AppText>
 		</View>
