@@ -146,6 +146,18 @@ test('a draft can be renamed with any text', async ({ page }) => {
 	await expect(page.getByTestId('draft-row')).toContainText(name)
 })
 
+test('the name field and Save fit above the keyboard of a small phone', async ({ page }) => {
+	const keyboardHeight = 253
+	await saveDraftAndClose(page)
+	await getButton(page, 'Options for photo').tap()
+	await answerSheet(page, 'Rename')
+
+	await page.setViewportSize({ width: 320, height: 568 - keyboardHeight })
+
+	await expect(page.getByRole('textbox', { name: 'Name' })).toBeInViewport({ ratio: 1 })
+	await expect(getButton(page, 'Save')).toBeInViewport({ ratio: 1 })
+})
+
 test('a draft whose reference file is missing can be deleted', async ({ app, page, storage }) => {
 	await saveDraftAndClose(page)
 	const [{ localUri }] = await storage.readRecords('reference')

@@ -29,6 +29,15 @@ export const screenStates: ScreenState[] = [
 		}
 	},
 	{
+		name: 'importing',
+		async reach(fixtures) {
+			await fixtures.page.evaluate(() => {
+				window.fakeServices.imageNormalizer.normalizeImage = () => new Promise(() => {})
+			})
+			await pickReference(fixtures)
+		}
+	},
+	{
 		name: 'import-failed',
 		isTransient: true,
 		async reach(fixtures) {
