@@ -42,6 +42,19 @@ test('a file without a record is queued with the kind and time in its name', () 
 	expect(captures).toMatchObject([{ kind: 'video', createdAt: CREATED_AT, status: 'failed' }])
 })
 
+test('recorded captures load although no directory can be listed', () => {
+	jest.spyOn(console, 'warn').mockImplementation(() => {})
+	const { repository, fileStorage, capture } = storeVideoFile()
+	repository.tryWriteRecord(capture)
+	jest.spyOn(fileStorage, 'listFiles').mockImplementation(() => {
+		throw new Error('Input/output error')
+	})
+
+	const { captures } = repository.loadCaptures(PHOTOS_DESTINATION)
+
+	expect(captures).toMatchObject([{ id: capture.id, error: 'interrupted' }])
+})
+
 test('a record without a file loads as fileMissing', () => {
 	const { repository, fileStorage, capture } = storeVideoFile()
 	repository.tryWriteRecord(capture)

@@ -37,14 +37,9 @@ export class CaptureRepository {
 	 */
 	loadCaptures(defaultDestination: Destination): LoadedCaptures {
 		const { records, unreadableIds } = this.table.readAll()
-		const storedPaths = new Set(this.fileStorage.listFiles(CAPTURE_DIRECTORY))
-		const recordedPaths = new Set(records.map(record => record.localUri))
-		const recovered = [...storedPaths]
-			.filter(path => !recordedPaths.has(path))
-			.map(path => this.describeFile(path, defaultDestination))
-		const captures = [...records, ...recovered]
+		const captures = [...records, ...this.recoverFiles(records, defaultDestination)]
 			.filter(capture => capture.status !== 'saved')
-			.map(capture => toFailedCapture(capture, storedPaths.has(capture.localUri)))
+			.map(capture => toFailedCapture(capture, this.fileStorage.hasFile(capture.localUri)))
 			.sort((first, second) => (first.createdAt < second.createdAt ? 1 : -1))
 
 		for (const record of records) {
@@ -100,6 +95,20 @@ export class CaptureRepository {
 			this.deleteRecord(capture.id)
 		} catch {
 			// The `saved` record remains, so the next launch repeats the deletion.
+		}
+	}
+
+	/** Returns a new capture for each stored file that none of `records` refers to. */
+	private recoverFiles(records: Capture[], destination: Destination): Capture[] {
+		const recordedPaths = new Set(records.map(record => record.localUri))
+		try {
+			return this.fileStorage
+				.listFiles(CAPTURE_DIRECTORY)
+				.filter(path => !recordedPaths.has(path))
+				.map(path => this.describeFile(path, destination))
+		} catch {
+			// An error here would stop the launch. The files remain for the next one.
+			return []
 		}
 	}
 
