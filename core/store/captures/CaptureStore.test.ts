@@ -56,6 +56,16 @@ describe('a new photo', () => {
 		expect(services.keyValueStorage.getAllKeys()).toEqual([])
 	})
 
+	test('that is saved in time is not reported as a late save', async () => {
+		const { captures } = openWithPhotos()
+		const listener = jest.fn()
+		captures.addLateSaveListener(listener)
+
+		await captures.addPhoto(JPEG_BYTES)
+
+		expect(listener).not.toHaveBeenCalled()
+	})
+
 	test('throws synchronously on a full disk', () => {
 		const { captures } = openWithPhotos({ freeByteCount: 0 })
 
@@ -167,6 +177,26 @@ describe('a copy that timed out', () => {
 		await jest.advanceTimersByTimeAsync(0)
 
 		expect(captures.getSnapshot().captures).toEqual([])
+	})
+
+	test('is reported if it succeeds late', async () => {
+		const { services, captures, id } = await openWithFailedPhoto('stalled')
+		const listener = jest.fn()
+		captures.addLateSaveListener(listener)
+
+		services.settings.updateSettings({ driveState: 'connected' })
+		await jest.advanceTimersByTimeAsync(0)
+
+		expect(listener.mock.calls).toMatchObject([[{ id }]])
+	})
+
+	test('has the real cause if it fails late', async () => {
+		const { services, captures, id } = await openWithFailedPhoto('stalled')
+
+		services.settings.updateSettings({ driveState: 'full' })
+		await jest.advanceTimersByTimeAsync(0)
+
+		expect(captures.findCapture(id).error).toBe('storageFull')
 	})
 
 	test('can be retried once it fails', async () => {

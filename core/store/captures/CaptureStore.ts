@@ -1,7 +1,7 @@
 import type { CameraVideo } from '../../services/camera'
 import { getErrorCode } from '../../services/serviceError'
 import type { Services } from '../../services/services'
-import { captureErrorSchema, type Capture } from '../../storage/schemas/capture'
+import { captureErrorSchema, type Capture, type CaptureError } from '../../storage/schemas/capture'
 import type { PermissionStore } from '../PermissionStore'
 import type { SettingsStore } from '../SettingsStore'
 import { Store } from '../Store'
@@ -44,6 +44,7 @@ type NewVideo = CameraVideo & {
 export class CaptureStore extends Store<Snapshot> {
 	private readonly repository: CaptureRepository
 	private readonly copyQueues = new Map<string, CopyQueue>()
+	private readonly lateSaveListeners = new Set<(capture: Capture) => void>()
 
 	constructor(
 		private readonly services: Services,
@@ -106,6 +107,12 @@ export class CaptureStore extends Store<Snapshot> {
 		return true
 	}
 
+	/** Reports each copy that succeeds after its timeout. Returns the unsubscriber. */
+	addLateSaveListener(listener: (capture: Capture) => void): () => void {
+		this.lateSaveListeners.add(listener)
+		return () => void this.lateSaveListeners.delete(listener)
+	}
+
 	/** Moves the temporary JPEG file at `uri`, or deletes it if the capture has left the queue. */
 	setThumbnail(id: string, uri: string): void {
 		const { fileStorage } = this.services
@@ -144,9 +151,7 @@ export class CaptureStore extends Store<Snapshot> {
 			await queue.enqueueCopy(() => this.copyCapture(capture), capture.byteCount)
 			return null
 		} catch (cause) {
-			const error = captureErrorSchema.catch('unknown').parse(getErrorCode(cause))
-			this.updateCapture(capture.id, { status: 'failed', error })
-			return error
+			return this.markFailed(capture.id, cause)
 		}
 	}
 
@@ -158,17 +163,28 @@ export class CaptureStore extends Store<Snapshot> {
 
 	private async copyCapture(capture: Capture): Promise<void> {
 		const { id, localUri, destination } = capture
+		const hasTimedOut = () => this.findCapture(id)?.error === 'timeout'
 		this.updateSnapshot({ copyingIds: [...this.getSnapshot().copyingIds, id] })
 		this.updateCapture(id, { status: 'saving' })
 		try {
 			if (isPhotoLibrary(capture)) await this.services.photoLibrary.saveFile(localUri)
 			else await this.services.folderSink.write(localUri, destination)
 			this.repository.deleteSavedCapture(capture)
+			if (hasTimedOut()) this.lateSaveListeners.forEach(listener => listener(capture))
 			this.removeFromSnapshot(id)
+		} catch (cause) {
+			if (hasTimedOut()) this.markFailed(id, cause)
+			throw cause
 		} finally {
 			const copyingIds = this.getSnapshot().copyingIds.filter(copyingId => copyingId !== id)
 			this.updateSnapshot({ copyingIds })
 		}
+	}
+
+	private markFailed(id: string, cause: unknown): CaptureError {
+		const error = captureErrorSchema.catch('unknown').parse(getErrorCode(cause))
+		this.updateCapture(id, { status: 'failed', error })
+		return error
 	}
 
 	private updateCapture(id: string, changes: Partial<Capture>): void {
