@@ -58,6 +58,17 @@ test('a subscriber with no cache waits for the launch check instead of seeing th
 	expect(openPaywall).not.toHaveBeenCalled()
 })
 
+test('a subscriber with no cache is checked again after a failed launch check', async () => {
+	const fixture = createBillingFixture({ billingOutcome: 'unreachable' })
+	await fixture.entitlement.refreshEntitlement()
+	fixture.settings.updateSettings({ billingOutcome: 'succeed' })
+	const { guard, action } = createGuard(fixture)
+
+	await guard.runWhenEntitled(action)
+
+	expect(action).toHaveBeenCalledTimes(1)
+})
+
 test.each([
 	[299, []],
 	[300, ['Checking your subscription…']],

@@ -49,9 +49,10 @@ export class EntitlementStore extends Store<Snapshot> {
 		return this.pendingRefresh
 	}
 
-	/** Waits for the store if a check is in progress or the entitlement needs confirmation. */
+	/** Waits for the check in progress. Starts one if the entitlement is unknown or unconfirmed. */
 	async waitUntilChecked(): Promise<void> {
-		await (this.needsConfirmation() ? this.refreshEntitlement() : this.pendingRefresh)
+		const needsCheck = this.getSnapshot().entitlement === null || this.needsConfirmation()
+		await (needsCheck ? this.refreshEntitlement() : this.pendingRefresh)
 	}
 
 	/** Has no timeout, because the store's sign-in prompt waits for the user. Rejects on failure. */
