@@ -12,14 +12,14 @@ export const captureText = {
 	failures: {
 		destinationUnavailable: {
 			cause: 'The folder can’t be reached.',
-			remedy: 'Reconnect your drive, then retry.'
+			remedy: 'Check its drive or cloud app, then retry.'
 		},
 		directoryFull: { cause: 'The folder is out of space.', remedy: 'Make room, then retry.' },
 		deviceFull: { cause: 'This phone is out of storage.', remedy: 'Make room, then retry.' },
 		fileMissing: { cause: 'The file is no longer on this phone.', remedy: 'It can’t be saved.' },
 		permissionDenied: {
 			cause: 'Access to Photos is off.',
-			remedy: 'Allow it, or save to a folder.'
+			remedy: 'Retry to allow it, or save to a folder.'
 		},
 		timeout: { cause: 'The save location didn’t respond.', remedy: 'Retry, or export a copy.' },
 		interrupted: { cause: 'The app closed before saving finished.', remedy: 'Retry to finish.' },
