@@ -11,6 +11,7 @@ async function openQueue() {
 	const services = createFakeServices({ driveState: 'disconnected' })
 	const stores = openStores(services)
 	stores.settings.updateSettings({ captureDestination: DRIVE })
+	await stores.permissions.refreshStatuses()
 	await stores.captures.addPhoto(Uint8Array.of(1))
 	await stores.captures.addPhoto(Uint8Array.of(2))
 	const notices = []
@@ -115,6 +116,19 @@ test('the notice of a blocked photo library opens system settings', async () => 
 	notices[0].action.onPress()
 
 	expect(services.permissions.systemSettingsOpenCount).toBe(1)
+})
+
+test('Save to Photos does not wait for a permission request that a copy blocks', async () => {
+	const { services, model, captures } = await openQueue()
+	services.settings.updateSettings({ driveState: 'stalled' })
+	model.retryCaptures([captures[0]])
+	await jest.advanceTimersByTimeAsync(0)
+	jest.spyOn(services.permissions, 'requestAccess').mockReturnValue(new Promise(() => {}))
+
+	model.saveToPhotos([captures[1]])
+	await jest.advanceTimersByTimeAsync(0)
+
+	expect(services.photoLibrary.listSavedFiles()).toHaveLength(1)
 })
 
 test('a double tap on Export opens one share sheet', async () => {

@@ -11,6 +11,7 @@ import {
 	type Destination
 } from '../../core/store/captures/destination'
 import { pickDirectoryOrNotify } from '../../core/store/captures/pickDirectory'
+import { resolvePermission } from '../../core/store/captures/resolvePermission'
 import { Store } from '../../core/store/Store'
 import type { Stores } from '../../core/store/stores'
 import { hasFile, listQueueItems, type QueueItem } from './queueItems'
@@ -119,7 +120,7 @@ export class CaptureQueueModel extends Store<Snapshot> {
 
 	private async saveCaptures(captures: Capture[], destination?: Destination): Promise<void> {
 		if (captures.some(capture => isPhotoLibrary(destination ?? capture))) {
-			await this.stores.permissions.requestAccess('photoLibrary')
+			await resolvePermission(this.stores, 'photoLibrary')
 		}
 		const results = await Promise.all(
 			captures.map(capture => this.stores.captures.retryCapture(capture.id, destination))

@@ -9,6 +9,8 @@ import {
 } from './interruptions'
 import { PART_DURATION_MS, RecorderModel } from './RecorderModel'
 
+const PENDING_PROMISE = new Promise(() => {})
+
 const appStateListeners = new Set()
 
 beforeEach(() => {
@@ -145,6 +147,32 @@ describe('permissions', () => {
 		expect(requestAccess).not.toHaveBeenCalled()
 	})
 
+	test('the recording starts while a copy blocks permission requests', async () => {
+		const { recorder, services, stores } = createRecorder()
+		await stores.permissions.refreshStatuses()
+		jest.spyOn(services.photoLibrary, 'saveFile').mockReturnValue(PENDING_PROMISE)
+		jest.spyOn(services.permissions, 'requestAccess').mockReturnValue(PENDING_PROMISE)
+		stores.captures.addPhoto(Uint8Array.of(1))
+		await jest.advanceTimersByTimeAsync(0)
+
+		recorder.startRecording()
+		await jest.advanceTimersByTimeAsync(1000)
+
+		expect(recorder.getSnapshot().phase).toBe('recording')
+	})
+
+	test('leaving the drawing does not wait for a pending permission request', async () => {
+		const { recorder, services } = createRecorder()
+		jest.spyOn(services.permissions, 'requestAccess').mockReturnValue(PENDING_PROMISE)
+		const handleStopped = jest.fn()
+		recorder.startRecording()
+
+		recorder.stopRecording('left').then(handleStopped)
+		await jest.advanceTimersByTimeAsync(0)
+
+		expect(handleStopped).toHaveBeenCalledTimes(1)
+	})
+
 	test('the recording does not start while a prompt keeps the app inactive', async () => {
 		const { recorder } = createRecorder()
 		await changeAppState('inactive')
@@ -180,6 +208,32 @@ describe('interruptions', () => {
 
 		expect(context.listParts()).toHaveLength(1)
 		expect(context.notices[0].detail).toContain(expectedText)
+	})
+
+	test('leaving the app while the thumbnail is taken starts no recording', async () => {
+		const { recorder, services } = createRecorder()
+		jest.spyOn(services.camera, 'captureFrame').mockReturnValue(PENDING_PROMISE)
+		recorder.startRecording()
+		await jest.advanceTimersByTimeAsync(500)
+
+		await changeAppState('background')
+		await jest.advanceTimersByTimeAsync(1000)
+
+		expect(services.camera.isRecording()).toBe(false)
+	})
+
+	test('the duration excludes the time that the app was suspended', async () => {
+		const { recorder, services, listParts } = createRecorder()
+		jest.spyOn(services.camera, 'stopRecording').mockImplementationOnce(() => {})
+		await recorder.startRecording()
+		await jest.advanceTimersByTimeAsync(5000)
+
+		await changeAppState('background')
+		await jest.advanceTimersByTimeAsync(60_000)
+		services.camera.stopRecording()
+		await changeAppState('active')
+
+		expect(listParts()).toMatchObject([{ durationMs: 5000 }])
 	})
 
 	test('no notice appears while the app is in the background', async () => {

@@ -1,4 +1,6 @@
-import { waitUntilForeground } from '../../../core/async/foreground'
+import { AppState } from 'react-native'
+
+import { isSuspended, waitUntilForeground } from '../../../core/async/foreground'
 import { awaitWithTimeout } from '../../../core/async/timeout'
 import type { Notice, ShowNotice } from '../../../core/components/toast/notice'
 import { clampValue } from '../../../core/geometry/scalar'
@@ -8,6 +10,7 @@ import type { Services } from '../../../core/services/services'
 import { createCaptureNotice } from '../../../core/store/captures/captureNotice'
 import type { SaveOutcome } from '../../../core/store/captures/CaptureStore'
 import { isPhotoLibrary } from '../../../core/store/captures/destination'
+import { resolvePermission } from '../../../core/store/captures/resolvePermission'
 import { Store } from '../../../core/store/Store'
 import type { Stores } from '../../../core/store/stores'
 import { START_FREE_BYTE_COUNT, watchInterruptions, type Interruption } from './interruptions'
@@ -43,6 +46,7 @@ type Snapshot = {
 /** Records a video in parts, and hands each finished part to the capture store. */
 export class RecorderModel extends Store<Snapshot> {
 	private stopReason: StopReason | null = null
+	private stoppedAtMs: number | null = null
 	/** Resolves when the phase is `idle` again. */
 	private completion: Promise<void> = Promise.resolve()
 
@@ -59,49 +63,53 @@ export class RecorderModel extends Store<Snapshot> {
 		}
 
 		this.stopReason = null
+		this.stoppedAtMs = null
 		this.updateSnapshot({ phase: 'starting' })
 		const preparation = this.prepareRecording()
 		this.completion = preparation
 			.then(thumbnail => this.recordParts(thumbnail))
 			.catch(() => this.showNotice({ kind: 'error', title: text.failed }))
 			.finally(() => this.updateSnapshot({ phase: 'idle', startedAtMs: null }))
-		await preparation.catch(() => this.completion)
+		await preparation.catch(() => undefined)
+		if (this.getSnapshot().startedAtMs === null) await this.completion
 	}
 
-	/** Resolves when the last part is in app storage. Does nothing when idle. */
-	stopRecording(reason: 'user' | 'left'): Promise<void> {
+	/** Resolves when the last part is in app storage, or at once if no part has started. */
+	async stopRecording(reason: 'user' | 'left'): Promise<void> {
 		this.requestStop(reason)
-		return this.completion
+		if (this.getSnapshot().startedAtMs !== null) await this.completion
 	}
 
 	private requestStop(reason: StopReason): void {
 		const { phase } = this.getSnapshot()
 		if (phase === 'idle' || phase === 'stopping') return
 		this.stopReason = reason
+		this.stoppedAtMs = Date.now()
 		this.updateSnapshot({ phase: 'stopping' })
 		this.dependencies.services.camera.stopRecording()
 	}
 
 	/** Shows every prompt now, because one that appears later would end the recording on iOS. */
 	private async prepareRecording(): Promise<ThumbnailFrame> {
-		const { captures, permissions, settings } = this.dependencies.stores
-		const { videoMuted } = settings.getSnapshot()
-		const withAudio = !videoMuted && (await permissions.requestAccess('microphone')) === 'granted'
+		const { services, stores } = this.dependencies
+		const { videoMuted } = stores.settings.getSnapshot()
+		const withAudio = !videoMuted && (await resolvePermission(stores, 'microphone')) === 'granted'
 		this.updateSnapshot({ withAudio })
-		if (isPhotoLibrary(captures.getNextDestination())) {
-			await permissions.requestAccess('photoLibrary')
+		if (isPhotoLibrary(stores.captures.getNextDestination())) {
+			await resolvePermission(stores, 'photoLibrary')
 		}
 		await awaitWithTimeout(waitUntilForeground(), FOREGROUND_TIMEOUT_MS)
 
 		// Android's preview is blank while it enters video mode, so the frame is taken first.
-		const thumbnail = new ThumbnailFrame(this.dependencies.services)
+		const thumbnail = new ThumbnailFrame(services)
 		await thumbnail.waitForFrame()
 		return thumbnail
 	}
 
 	private async recordParts(firstThumbnail: ThumbnailFrame): Promise<void> {
 		const { services, stores } = this.dependencies
-		if (this.stopReason !== null) {
+		if (this.stopReason !== null || isSuspended(AppState.currentState)) {
+			this.showNotice({ kind: 'info', title: text.tooShort })
 			void firstThumbnail.deleteUnusedFile()
 			return
 		}
@@ -126,7 +134,7 @@ export class RecorderModel extends Store<Snapshot> {
 		try {
 			const maxDurationSeconds = PART_DURATION_MS / 1000
 			const video = await services.camera.recordVideo({ withAudio, maxDurationSeconds })
-			const durationMs = clampValue(Date.now() - startedAtMs, 0, PART_DURATION_MS)
+			const durationMs = this.getPartDurationMs(startedAtMs)
 			if (durationMs < PART_DURATION_MS - PART_TOLERANCE_MS) this.requestStop('system')
 			const isOnlyPart = partNumber === 1 && this.stopReason !== null
 			void stores.captures
@@ -134,10 +142,15 @@ export class RecorderModel extends Store<Snapshot> {
 				.then(outcome => this.reportOutcome(outcome, isOnlyPart ? null : partNumber))
 			this.reportStopReason()
 		} catch {
-			this.reportLostPart(partNumber, Date.now() - startedAtMs)
+			this.reportLostPart(partNumber, this.getPartDurationMs(startedAtMs))
 			this.requestStop('system')
 		}
 		void thumbnail.deleteUnusedFile()
+	}
+
+	/** A part ends at the stop request, since a suspended app gets the file only when it resumes. */
+	private getPartDurationMs(startedAtMs: number): number {
+		return clampValue((this.stoppedAtMs ?? Date.now()) - startedAtMs, 0, PART_DURATION_MS)
 	}
 
 	private reportOutcome(outcome: SaveOutcome, partNumber: number | null): void {

@@ -1,5 +1,6 @@
 import { awaitWithTimeout } from '../../../core/async/timeout'
 import type { Services } from '../../../core/services/services'
+import { attemptCleanup } from '../../../core/storage/attemptCleanup'
 import { THUMBNAIL_LONG_EDGE } from '../../../core/store/captures/CaptureStore'
 
 /** The longest that a thumbnail may delay the start of a recording. */
@@ -26,6 +27,7 @@ export class ThumbnailFrame {
 	/** Deletes the temporary file, unless a capture has moved it. */
 	async deleteUnusedFile(): Promise<void> {
 		await this.request
-		if (this.uri !== null) this.services.fileStorage.deleteTemporaryFile(this.uri)
+		const { uri, services } = this
+		if (uri !== null) attemptCleanup(() => services.fileStorage.deleteTemporaryFile(uri))
 	}
 }
