@@ -105,6 +105,16 @@ test('leaving the app keeps the recording and says so on return', async ({
 	await expect(getToast(page, 'Recording stopped')).toBeVisible()
 })
 
+test('closing the drawing keeps the recording and says so', async ({ app, page, storage }) => {
+	await app.open()
+	await startRecording({ app, page })
+
+	await getButton(page, 'Close drawing').tap()
+
+	await expect(getToast(page, 'You left the drawing')).toBeVisible()
+	expect((await storage.waitForSavedFile('photoLibrary')).name).toMatch(/\.webm$/)
+})
+
 test('a video that could not be saved is queued with a thumbnail', async ({
 	app,
 	page,
