@@ -64,6 +64,19 @@ test('a purchase that outlasts the timeout still opens the target', async ({ app
 	await expect(getHeading(page, 'Choose a reference')).toBeVisible()
 })
 
+test('a reopened Paywall shows the plan that awaits approval', async ({ app, page }) => {
+	await app.open({ ...NOT_SUBSCRIBED, billingOutcome: 'pending' })
+	await openPaywall(page)
+	await page.getByRole('radio', { name: 'Monthly' }).tap()
+	await getButton(page, 'Subscribe').tap()
+	await page.getByText('waiting for approval').waitFor()
+
+	await getButton(page, 'Close').tap()
+	await openPaywall(page)
+
+	await expect(page.getByRole('radio', { name: 'Monthly' })).toBeChecked()
+})
+
 test('an approval that arrives under the Terms opens the target after Back', async ({
 	app,
 	page

@@ -12,6 +12,8 @@ type RequestStatus = 'idle' | 'busy' | 'timedOut'
 type Snapshot = Record<RequestKind, RequestStatus> & {
 	/** True if the last purchase awaits approval. The store reports an approval but no denial. */
 	isApprovalPending: boolean
+	/** The plan of the last purchase that was started. */
+	lastPlanId: PlanId | null
 }
 
 /** The purchase and the restore in progress. Each outlives the screen that started it. */
@@ -20,7 +22,7 @@ export class PurchaseStore extends Store<Snapshot> {
 		private readonly billing: Billing,
 		private readonly entitlement: EntitlementStore
 	) {
-		super({ purchase: 'idle', restore: 'idle', isApprovalPending: false })
+		super({ purchase: 'idle', restore: 'idle', isApprovalPending: false, lastPlanId: null })
 		entitlement.subscribe(() => {
 			if (entitlement.isEntitled()) this.updateSnapshot({ isApprovalPending: false })
 		})
@@ -34,6 +36,7 @@ export class PurchaseStore extends Store<Snapshot> {
 
 	purchasePlan(planId: PlanId, showNotice: ShowNotice): Promise<void> {
 		return this.runRequest('purchase', showNotice, async () => {
+			this.updateSnapshot({ lastPlanId: planId })
 			const result = await this.billing.purchase(planId)
 			if (result.status === 'pending') {
 				this.updateSnapshot({ isApprovalPending: true })

@@ -10,8 +10,11 @@ import { LoadingPanel, ProblemPanel } from './StatusPanels'
 /** The plans, or the reason that there are none. */
 export function OfferSection() {
 	const { billing } = useServices()
-	const { entitlement } = useStores()
-	const [model] = useState(() => new PaywallModel(billing, entitlement))
+	const { entitlement, purchases } = useStores()
+	// A purchase outlives the Paywall, which must show that purchase's plan when it reopens.
+	const [model] = useState(
+		() => new PaywallModel(billing, entitlement, purchases.getSnapshot().lastPlanId)
+	)
 	const { offer } = useSnapshot(model)
 
 	useEffect(() => {

@@ -10,7 +10,7 @@ import { PaywallModel } from './PaywallModel'
 jest.useFakeTimers()
 
 async function openPaywall(fixture = createUnsubscribedFixture()) {
-	const model = new PaywallModel(fixture.billing, fixture.entitlement)
+	const model = new PaywallModel(fixture.billing, fixture.entitlement, null)
 	await Promise.all([model.loadOffer(), jest.runAllTimersAsync()])
 	return { ...fixture, model }
 }

@@ -1,5 +1,10 @@
 import { awaitWithTimeout } from '../../core/async/timeout'
-import { StoreUnavailableError, type Billing, type Plan } from '../../core/services/billing'
+import {
+	StoreUnavailableError,
+	type Billing,
+	type Plan,
+	type PlanId
+} from '../../core/services/billing'
 import { BILLING_TIMEOUT_MS, type EntitlementStore } from '../../core/store/EntitlementStore'
 import { Store } from '../../core/store/Store'
 
@@ -11,13 +16,14 @@ type Offer =
 	| { status: 'ready'; plans: Plan[]; selectedPlan: Plan }
 	| { status: StoreProblem }
 
-/** The display order. The first available plan is preselected. */
+/** The display order. By default the first available plan is preselected. */
 const PLAN_ORDER = ['yearly', 'monthly']
 
 export class PaywallModel extends Store<{ offer: Offer }> {
 	constructor(
 		private readonly billing: Billing,
-		private readonly entitlement: EntitlementStore
+		private readonly entitlement: EntitlementStore,
+		private readonly initialPlanId: PlanId | null
 	) {
 		super({ offer: { status: 'loading' } })
 	}
@@ -49,7 +55,8 @@ export class PaywallModel extends Store<{ offer: Offer }> {
 			const storePlans = await awaitWithTimeout(this.billing.getPlans(), BILLING_TIMEOUT_MS)
 			const plans = PLAN_ORDER.flatMap(id => storePlans.filter(plan => plan.id === id))
 			if (plans.length === 0) return { status: 'unavailable' }
-			return { status: 'ready', plans, selectedPlan: plans[0] }
+			const selectedPlan = plans.find(plan => plan.id === this.initialPlanId) ?? plans[0]
+			return { status: 'ready', plans, selectedPlan }
 		} catch (error) {
 			return { status: error instanceof StoreUnavailableError ? 'unavailable' : 'unreachable' }
 		}
