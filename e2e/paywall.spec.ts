@@ -30,6 +30,18 @@ test('a user who is not eligible sees no trial', async ({ app, page }) => {
 	await expect(page.getByText('days free')).toBeHidden()
 })
 
+test('on a small phone, no text scrolls under Close', async ({ app, page }) => {
+	await app.open({ ...NOT_SUBSCRIBED, hasSafeAreaInsets: true })
+	await page.setViewportSize({ width: 320, height: 568 })
+	await openPaywall(page)
+	await getButton(page, 'Subscribe').waitFor()
+	const expectedImage = await getButton(page, 'Close').screenshot()
+
+	await getButton(page, 'Terms').evaluate(link => link.scrollIntoView())
+
+	expect(await getButton(page, 'Close').screenshot()).toEqual(expectedImage)
+})
+
 test('a double tap on Subscribe starts one purchase', async ({ app, page }) => {
 	await app.open(NOT_SUBSCRIBED)
 	await openPaywall(page)

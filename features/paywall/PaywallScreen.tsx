@@ -40,11 +40,12 @@ export function PaywallScreen() {
 				onPress={goBack}
 				style={[styles.close, { top: insets.top + 6 }]}
 			/>
+			<HeaderIllustration />
 			<ScrollView
 				bounces={false}
-				contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
+				style={styles.scrollView}
+				contentContainerStyle={{ paddingBottom: insets.bottom }}
 			>
-				<HeaderIllustration />
 				<View style={[styles.column, isShortWindow && styles.shortColumn]}>
 					<Benefits />
 					<RequestBanner />
@@ -58,7 +59,7 @@ export function PaywallScreen() {
 
 const styles = StyleSheet.create({
 	close: { position: 'absolute', left: 6, zIndex: 1 },
-	content: { flexGrow: 1 },
+	scrollView: { flexGrow: 0 },
 	column: { ...CENTERED_COLUMN, paddingTop: 20, paddingHorizontal: SCREEN_MARGIN, gap: 20 },
 	shortColumn: { paddingTop: 10, gap: 12 }
 })
