@@ -12,6 +12,7 @@ import { ServicesContext } from '../core/services/ServicesContext'
 import { openStores } from '../core/store/stores'
 import { StoresContext } from '../core/store/StoresContext'
 import { FONT_SOURCES } from '../core/theme/typography'
+import { useLateSaveNotice } from '../features/captures/useLateSaveNotice'
 import { AppShell } from './AppShell'
 import { useForegroundRefresh } from './useForegroundRefresh'
 
@@ -27,6 +28,7 @@ export function App(props: { services: Services }) {
 	const isReady = areFontsLoaded || fontError !== null
 
 	useForegroundRefresh(stores)
+	useLateSaveNotice(stores.captures)
 	useEffect(() => {
 		if (isReady) SplashScreen.hide()
 	}, [isReady])

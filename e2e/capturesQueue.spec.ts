@@ -1,6 +1,7 @@
 import {
 	FAILED_VIDEO,
 	getCaptureRows,
+	getToast,
 	openFirstPreview,
 	openQueue,
 	openSeededQueue,
@@ -99,6 +100,20 @@ test('a stalled copy fails visibly and leaves only Export enabled', async ({
 	await expect(getButton(page, 'Retry')).toBeDisabled()
 	await expect(getButton(page, 'Delete')).toBeDisabled()
 	await expect(getButton(page, 'Export')).toBeEnabled()
+})
+
+test('a copy that succeeds after its timeout is announced', async ({ app, page, storage }) => {
+	await app.updateSettings({ driveState: 'stalled' })
+	await page.clock.install()
+	await openSeededQueue({ app, page, storage })
+	await getButton(page, 'Retry').tap()
+	await page.getByText('Saving…').waitFor()
+	await page.clock.fastForward('01:00')
+	await getToast(page, 'Photo not saved yet').waitFor()
+
+	await app.updateSettings({ driveState: 'connected' })
+
+	await expect(getToast(page, 'Photo saved to USB drive')).toBeVisible()
 })
 
 test('a capture whose file is missing offers only Delete', async ({ app, page, storage }) => {
