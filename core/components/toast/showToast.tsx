@@ -16,7 +16,8 @@ export function showToast(notice: Notice): void {
 	toast.custom(<ToastCard notice={notice} onDismiss={() => dismissToast(notice.title)} />, {
 		// A repeated notice replaces its predecessor instead of stacking.
 		id: notice.title,
-		onPress: () => dismissToast(notice.title),
+		// This handler also receives a tap on the action, and would remove the button before its press.
+		onPress: notice.action ? undefined : () => dismissToast(notice.title),
 		duration: notice.durationMs ?? defaultDurationMs
 	})
 	// The toaster's live region is announced on Android only.
