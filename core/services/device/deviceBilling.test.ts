@@ -1,6 +1,7 @@
 import { ZodError } from 'zod'
 
 import { loadStoreBillingModule } from '../../../modules/store-billing'
+import { yieldToEventLoop } from '../../async/delay'
 import { StoreUnavailableError } from '../billing'
 import { deviceBilling as billing } from './deviceBilling'
 
@@ -105,6 +106,19 @@ describe('on ios', () => {
 		emitUpdate()
 
 		expect(await report).toEqual(ACTIVE)
+	})
+
+	test('the report of an update is discarded if a purchase completes during its read', async () => {
+		const store = mockStore({ purchaseProduct: { status: 'verified', transaction: TRANSACTION } })
+		store.getCurrentEntitlements = () => billing.purchase('yearly').then(() => [])
+		const listener = jest.fn()
+		billing.addEntitlementListener(listener)
+		const [, emitUpdate] = store.addListener.mock.lastCall
+
+		emitUpdate()
+		await yieldToEventLoop()
+
+		expect(listener).not.toHaveBeenCalled()
 	})
 })
 

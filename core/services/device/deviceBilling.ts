@@ -40,6 +40,17 @@ async function getEntitlement(): Promise<StoreEntitlement> {
 	return deriveEntitlement(entitlementsReplySchema.parse(reply))
 }
 
+/** Counts transaction updates and purchases, each of which outdates the reads that precede it. */
+let storeEventCount = 0
+
+/** An update can be a refund or an old renewal, so the current state is read again. */
+async function reportUpdate(listener: (entitlement: StoreEntitlement) => void): Promise<void> {
+	storeEventCount += 1
+	const countAtRequest = storeEventCount
+	const entitlement = await getEntitlement()
+	if (storeEventCount === countAtRequest) listener(entitlement)
+}
+
 export const deviceBilling: Billing = {
 	async getPlans() {
 		const reply = await requireStore().getProducts(Object.values(PRODUCT_IDS))
@@ -58,6 +69,7 @@ export const deviceBilling: Billing = {
 		const reply = purchaseReplySchema.parse(await requireStore().purchaseProduct(PRODUCT_IDS[plan]))
 		switch (reply.status) {
 			case 'verified':
+				storeEventCount += 1
 				return { status: 'purchased', entitlement: deriveEntitlement([reply.transaction]) }
 			case 'userCancelled':
 				return { status: 'cancelled' }
@@ -78,9 +90,8 @@ export const deviceBilling: Billing = {
 	getEntitlement,
 
 	addEntitlementListener(listener) {
-		// An update can be a refund or an old renewal, so the current state is read again.
 		const subscription = loadStoreBillingModule()?.addListener('onTransactionUpdate', () => {
-			getEntitlement().then(listener, error => console.warn('Cannot read the entitlement', error))
+			reportUpdate(listener).catch(error => console.warn('Cannot read the entitlement', error))
 		})
 		return () => subscription?.remove()
 	}
