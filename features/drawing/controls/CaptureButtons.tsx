@@ -29,8 +29,8 @@ export function CaptureButtons() {
 
 	return (
 		<>
-			{/* In these two states the main button does not take photos. */}
-			{(locked || isRecording) && (
+			{/* While locked, the main button saves a recovery point instead. */}
+			{locked && (
 				<ToolButton
 					icon="camera-outline"
 					label={drawingText.rail.photo}
