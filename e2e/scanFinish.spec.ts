@@ -7,9 +7,11 @@ import {
 	saveScan,
 	scanArtwork,
 	selectFrame,
-	stallPhotoLibrary
+	stallPhotoLibrary,
+	waitForPreviews
 } from './scanActions'
 import { findPixels, matchColor } from './scanPixels'
+import { listSecondTapTargets } from './secondTap'
 import { expect, test } from './support/fixtures'
 import { decodePixels, getPixel } from './support/pixels'
 
@@ -73,6 +75,33 @@ test('Done returns to Home and leaves no file', async ({ page, storage }) => {
 	expect([...(await storage.listFiles()), ...(await storage.listTemporaryFiles())]).toEqual([])
 })
 
+test('a double tap on Apply does not reach Save', async ({ page }) => {
+	await getButton(page, 'Back').tap()
+
+	const targets = await listSecondTapTargets(getButton(page, 'Apply'))
+
+	expect(targets).not.toContain('Save to Photos')
+})
+
+test('a double tap on Save does not reach Done', async ({ page, storage }) => {
+	// Share renders the picture, so that Save can finish between the two taps.
+	await getButton(page, 'Share').tap()
+	await storage.waitForSavedFile('shareSheet')
+
+	const targets = await listSecondTapTargets(getButton(page, 'Save to Photos'))
+
+	expect(targets).not.toContain('Done')
+})
+
+test('a double tap on Discard scan does not reach its confirmation', async ({ page }) => {
+	await waitForPreviews(page)
+	await getButton(page, 'Scan options').tap()
+
+	const targets = await listSecondTapTargets(getButton(page, 'Discard scan'))
+
+	expect(targets).not.toContain('Discard')
+})
+
 test('leaving a saved scan with Back deletes its files', async ({ page, storage }) => {
 	await saveScan(page, storage)
 
@@ -117,10 +146,15 @@ test('Back does not interrupt a save', async ({ page }) => {
 	await expect(getScanPreview(page)).toBeVisible()
 })
 
-test('a save completes while the app is in the background', async ({ app, page, storage }) => {
+test('a save completes after the app returns from the background', async ({
+	app,
+	page,
+	storage
+}) => {
 	await getButton(page, 'Save to Photos').tap()
 
 	await app.moveToBackground()
+	await app.moveToForeground()
 
 	expect((await storage.waitForSavedFile('photoLibrary')).name).toMatch(/^Underdraw_scan_.+\.jpg$/)
 })

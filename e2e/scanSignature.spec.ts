@@ -11,6 +11,7 @@ import {
 	waitForPreviews
 } from './scanActions'
 import { findPixels, matchColor, measureAxisAngleDeg, measureCoarseDifference } from './scanPixels'
+import { listSecondTapTargets } from './secondTap'
 import { drawSignature } from './signatureActions'
 import { expect, test } from './support/fixtures'
 import { decodePixels } from './support/pixels'
@@ -40,6 +41,18 @@ test('acceptance 9: a signature rotated by 15 degrees is saved at that angle', a
 	await expect(page.getByText('15°')).toBeVisible()
 	const angleDeg = measureAxisAngleDeg(findDarkInk(await saveScan(page, storage)))
 	expect(Math.abs(angleDeg - 15)).toBeLessThan(1)
+})
+
+test('a double tap does not remove the saved signature', async ({ app, page, touch }) => {
+	await app.open()
+	await getButton(page, 'Settings').tap()
+	await page.getByRole('button', { name: 'Draw or import' }).tap()
+	await drawSignature({ page, touch })
+	await page.getByRole('button', { name: 'Draw or import' }).tap()
+
+	const targets = await listSecondTapTargets(getButton(page, 'Remove saved signature'))
+
+	expect(targets).not.toContain('Tap again to remove it for good')
 })
 
 test.describe('with a signature drawn on Scan Finish', () => {

@@ -6,9 +6,7 @@ import { Button } from '../../core/components/Button'
 import { CameraGate } from '../../core/components/camera/CameraGate'
 import { playHaptic } from '../../core/components/haptics'
 import { Screen } from '../../core/components/Screen'
-import { Sheet } from '../../core/components/Sheet'
 import { showToast } from '../../core/components/toast/showToast'
-import { commonText } from '../../core/i18n/commonText'
 import { scanText } from '../../core/i18n/scanText'
 import { useAppNavigation } from '../../core/navigation/routes'
 import { useGoBack } from '../../core/navigation/useGoBack'
@@ -18,6 +16,7 @@ import { useSnapshot } from '../../core/store/useSnapshot'
 import { SCREEN_MARGIN } from '../../core/theme/layout'
 import { ScanCamera } from './capture/ScanCamera'
 import { ScanCaptureModel } from './capture/ScanCaptureModel'
+import { ConfirmDeletionSheet } from './ConfirmDeletionSheet'
 import { useSavedScanCleanup } from './useSavedScanCleanup'
 
 export function ScanCaptureScreen() {
@@ -60,18 +59,11 @@ export function ScanCaptureScreen() {
 				/>
 			)}
 			{phase === 'confirming' && (
-				<Sheet
-					title={scanText.confirmReplace.title}
-					hint={scanText.confirmReplace.message}
-					onClose={model.cancelReplacement}
-				>
-					<Button
-						variant="danger"
-						label={scanText.confirmReplace.action}
-						onPress={() => openScanWhenStored(model.confirmReplacement())}
-					/>
-					<Button variant="neutral" label={commonText.cancel} onPress={model.cancelReplacement} />
-				</Sheet>
+				<ConfirmDeletionSheet
+					text={scanText.confirmReplace}
+					onConfirm={() => openScanWhenStored(model.confirmReplacement())}
+					onCancel={model.cancelReplacement}
+				/>
 			)}
 		</Screen>
 	)

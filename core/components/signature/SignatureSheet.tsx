@@ -7,6 +7,7 @@ import { useServices } from '../../services/ServicesContext'
 import { useStores } from '../../store/StoresContext'
 import { useSnapshot } from '../../store/useSnapshot'
 import { Button } from '../Button'
+import { DoubleTapBlocker } from '../DoubleTapBlocker'
 import { Sheet } from '../Sheet'
 import { saveOrNotify } from '../toast/saveOrNotify'
 import { showToast } from '../toast/showToast'
@@ -22,7 +23,7 @@ function SignatureEditor({ onClose }: Props) {
 	const [model] = useState(() => new SignaturePadModel(services, store, showToast))
 	const [hasSavedSignature] = useState(store.getSnapshot().record !== null)
 	const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false)
-	const { strokePaths, imported } = useSnapshot(model)
+	const { strokePaths, imported, isImporting } = useSnapshot(model)
 	const isEmpty = strokePaths.length === 0 && !imported
 	const tools = [
 		{ icon: 'undo', label: commonText.undo, disabled: isEmpty, onPress: () => model.undoEdit() },
@@ -61,14 +62,21 @@ function SignatureEditor({ onClose }: Props) {
 					<ToolButton key={tool.label} {...tool} fill="surfaceMuted" style={styles.tool} />
 				))}
 			</View>
-			<Button label={signatureText.save} disabled={isEmpty} onPress={saveSignature} />
+			<Button
+				label={signatureText.save}
+				disabled={isEmpty || isImporting}
+				onPress={saveSignature}
+			/>
 			{hasSavedSignature && (
-				<Button
-					variant="danger"
-					compact
-					label={isConfirmingRemoval ? signatureText.confirmRemove : signatureText.remove}
-					onPress={removeSignature}
-				/>
+				<View>
+					<Button
+						variant="danger"
+						compact
+						label={isConfirmingRemoval ? signatureText.confirmRemove : signatureText.remove}
+						onPress={removeSignature}
+					/>
+					{isConfirmingRemoval && <DoubleTapBlocker />}
+				</View>
 			)}
 		</>
 	)

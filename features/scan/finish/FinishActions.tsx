@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Button } from '../../../core/components/Button'
+import { DoubleTapBlocker } from '../../../core/components/DoubleTapBlocker'
 import { ToolButton } from '../../../core/components/ToolButton'
 import { commonText } from '../../../core/i18n/commonText'
 import { scanText } from '../../../core/i18n/scanText'
@@ -38,6 +39,8 @@ export function FinishActions({ exporter, isSaved }: Props) {
 				disabled={activity !== null}
 				style={styles.main}
 			/>
+			{/* Apply, Save and Done follow each other in the same position. */}
+			<DoubleTapBlocker key={mainAction.label} />
 		</View>
 	)
 }
