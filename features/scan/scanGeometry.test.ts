@@ -1,6 +1,11 @@
 import { createRectQuad, scaleQuad, type Quad } from '../../core/geometry/quad'
 import { getSheetCorners } from '../../dev/scene/sceneGeometry'
-import { getArtworkAspectRatio, getArtworkCorners, rotateCorners } from './scanGeometry'
+import {
+	getArtworkAspectRatio,
+	getArtworkCorners,
+	getArtworkSize,
+	rotateCorners
+} from './scanGeometry'
 
 const RAW_SIZE = { width: 3000, height: 4000 }
 const CORNERS = createRectQuad({ x: 0.125, y: 0.25, width: 0.5, height: 0.625 })
@@ -51,4 +56,14 @@ test.each([
 	const ratio = getArtworkAspectRatio({ ...SCAN, quarterTurnCount, ratioPreset: 'fourByFive' })
 
 	expect(ratio).toBeCloseTo(expectedRatio)
+})
+
+test('a preset keeps the resolution of the longest side', () => {
+	expect(getArtworkSize({ ...SCAN, ratioPreset: 'square' })).toEqual({ width: 2500, height: 2500 })
+})
+
+test('the long edge of the artwork is limited to 4096 px', () => {
+	const size = getArtworkSize({ ...SCAN, rawSize: { width: 6000, height: 8000 } })
+
+	expect(size).toEqual({ width: 2458, height: 4096 })
 })

@@ -1,8 +1,9 @@
 import { estimateAspectRatio } from '../../core/geometry/aspectRatio'
-import type { Point } from '../../core/geometry/point'
+import { getDistance, type Point } from '../../core/geometry/point'
 import { getSignedArea, mapQuad, scaleQuad, type Quad } from '../../core/geometry/quad'
 import { clampValue } from '../../core/geometry/scalar'
-import { getContainRect, type Rect, type Size } from '../../core/geometry/size'
+import { getContainRect, limitLongEdge, type Rect, type Size } from '../../core/geometry/size'
+import { MAX_IMAGE_EDGE } from '../../core/imaging/imageRenderer'
 import type { Scan } from '../../core/storage/schemas/scan'
 
 type ScanGeometry = Pick<
@@ -88,4 +89,15 @@ export function getArtworkAspectRatio(scan: ScanGeometry): number {
 	}
 	const ratio = PRESET_RATIOS[scan.ratioPreset]
 	return estimate > 1 ? ratio : 1 / ratio
+}
+
+/** Returns the smallest size in pixels that shrinks no side of the artwork, up to the edge limit. */
+export function getArtworkSize(scan: ScanGeometry): Size {
+	const corners = getArtworkCorners(scan, scan.rawSize)
+	const aspectRatio = getArtworkAspectRatio(scan)
+	const [top, right, bottom, left] = corners.map((corner, index) =>
+		getDistance(corner, corners[(index + 1) % 4])
+	)
+	const height = Math.max(left, right, top / aspectRatio, bottom / aspectRatio)
+	return limitLongEdge({ width: height * aspectRatio, height }, MAX_IMAGE_EDGE)
 }

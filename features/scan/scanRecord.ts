@@ -16,6 +16,10 @@ export function isUnsavedScan(fileStorage: FileStorage, scan: Scan | null): scan
 	return scan !== null && scan.outputUri === null && hasScanFiles(fileStorage, scan)
 }
 
+export function isChangedBy(scan: Scan, changes: Partial<Scan>): boolean {
+	return JSON.stringify({ ...scan, ...changes }) !== JSON.stringify(scan)
+}
+
 /** Stores `changes`, which make the scan unsaved. Returns false if they were not stored. */
 export function editScan(
 	store: ScanStore,
@@ -24,9 +28,11 @@ export function editScan(
 ): boolean {
 	const { record } = store.getSnapshot()
 	if (!record) return false
-	const editedScan = { ...record, ...changes }
-	if (JSON.stringify(editedScan) === JSON.stringify(record)) return true
-	return saveOrNotify(() => store.saveRecord({ ...editedScan, outputUri: null }), showNotice)
+	if (!isChangedBy(record, changes)) return true
+	return saveOrNotify(
+		() => store.saveRecord({ ...record, ...changes, outputUri: null }),
+		showNotice
+	)
 }
 
 /** Returns null if there is no signature or its file is missing. */

@@ -1,6 +1,7 @@
 import { Skia } from '@shopify/react-native-skia'
 
 import { createFakeServices } from '../../../dev/createFakeServices'
+import { countBackgroundRenders } from '../../../dev/jest/backgroundRenders'
 import { decodeImage, encodeImage } from '../../imaging/imageCodec'
 import { readRgbaPixels } from '../../imaging/imagePixels'
 import { createSignatureStore } from '../../store/signatureStore'
@@ -53,10 +54,22 @@ test('a new signature deletes the file of the previous one', () => {
 	const { model, services, store } = createFixture()
 	drawHorizontalStroke(model)
 	model.saveSignature()
+	drawHorizontalStroke(model, 150)
 
 	model.saveSignature()
 
 	expect(services.fileStorage.listStoredFiles()).toEqual([store.getSnapshot().record.pngUri])
+})
+
+test('a double tap on Save stores the signature once', () => {
+	const { model, store } = createFixture()
+	drawHorizontalStroke(model)
+	model.saveSignature()
+	const { record } = store.getSnapshot()
+
+	model.saveSignature()
+
+	expect(store.getSnapshot().record).toBe(record)
 })
 
 test('a failed save keeps the previous signature and no other file', () => {
@@ -64,6 +77,7 @@ test('a failed save keeps the previous signature and no other file', () => {
 	drawHorizontalStroke(model)
 	model.saveSignature()
 	const { pngUri } = store.getSnapshot().record
+	drawHorizontalStroke(model, 150)
 	services.keyValueStorage.failWrites = true
 
 	model.saveSignature()
@@ -89,4 +103,11 @@ test('a photo without ink is refused with the reason', async () => {
 	await model.importSignature('gallery')
 
 	expect(showNotice.mock.calls[0][0].detail).toContain('No ink')
+})
+
+test('an import renders nothing in the background', async () => {
+	const { model, services } = createFixture()
+	setPaperPhoto(services, [{ x: 80, y: 100, width: 140, height: 4 }])
+
+	expect(await countBackgroundRenders(services, () => model.importSignature('gallery'))).toBe(0)
 })

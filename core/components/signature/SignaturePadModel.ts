@@ -1,9 +1,10 @@
 import type { Point } from '../../geometry/point'
 import { signatureText } from '../../i18n/signatureText'
 import { withDisposalScope } from '../../imaging/disposalScope'
-import { encodeImage, loadImage } from '../../imaging/imageCodec'
+import { encodeImage } from '../../imaging/imageCodec'
 import { describeImportError } from '../../imaging/import/describeImportError'
 import { importImage } from '../../imaging/import/importImage'
+import { loadImageInForeground } from '../../imaging/loadImageInForeground'
 import { extractSignature } from '../../imaging/signature/extractSignature'
 import { createStrokePath, renderStrokes } from '../../imaging/signature/strokePath'
 import type { PickerSource } from '../../services/imagePicker'
@@ -21,7 +22,7 @@ type ImportedInk = { pngBytes: Uint8Array; previewUri: string }
 type Snapshot = {
 	/** SVG path data, oldest stroke first. */
 	strokePaths: string[]
-	/** Takes the place of the strokes until it is undone. */
+	/** Replaces the strokes until it is undone. */
 	imported: ImportedInk | null
 	isImporting: boolean
 }
@@ -29,6 +30,7 @@ type Snapshot = {
 /** A signature that is being drawn or imported. Nothing is stored before `saveSignature`. */
 export class SignaturePadModel extends Store<Snapshot> {
 	private strokePoints: Point[] = []
+	private savedSnapshot: Snapshot | null = null
 
 	constructor(
 		private readonly services: Services,
@@ -78,12 +80,16 @@ export class SignaturePadModel extends Store<Snapshot> {
 
 	/** Returns true if the signature was stored. Otherwise the previous one is intact. */
 	saveSignature(): boolean {
-		const { imported } = this.getSnapshot()
+		const snapshot = this.getSnapshot()
+		// Saving again would delete the file that the screen behind the pad is loading.
+		if (snapshot === this.savedSnapshot) return true
+		const { imported } = snapshot
 		const id = createId()
 		const pngUri = `${this.store.fileDirectory}/${id}.png`
 		return saveOrNotify(() => {
 			this.services.fileStorage.writeBytes(pngUri, imported?.pngBytes ?? this.encodeStrokes())
 			this.store.saveRecord({ id, source: imported ? 'imported' : 'drawn', pngUri })
+			this.savedSnapshot = snapshot
 		}, this.showNotice)
 	}
 
@@ -100,7 +106,7 @@ export class SignaturePadModel extends Store<Snapshot> {
 			directory: this.store.fileDirectory,
 			maxLongEdge: PHOTO_LONG_EDGE_PX
 		})
-		const photo = await loadImage(fileStorage, fileStorage.getUri(path)).finally(() =>
+		const photo = await loadImageInForeground(fileStorage, path).finally(() =>
 			fileStorage.deleteFile(path)
 		)
 		return withDisposalScope(track => {

@@ -3,6 +3,7 @@ import { importText } from '../../../core/i18n/importText'
 import { openStores } from '../../../core/store/stores'
 import { restartFakeServices } from '../../../dev/createFakeServices'
 import type { FakeSettings } from '../../../dev/FakeSettingsStore'
+import { countBackgroundRenders } from '../../../dev/jest/backgroundRenders'
 import { createScanFixture, encodeSolidImage } from '../../../dev/jest/scanFixtures'
 import { ScanCaptureModel } from './ScanCaptureModel'
 
@@ -28,6 +29,12 @@ describe('a first photo', () => {
 		expect(await model.takePhoto()).toBe(true)
 
 		expect(getScan()).toMatchObject({ detected: true, rawSize: { width: 150, height: 200 } })
+	})
+
+	test('is not rendered in the background', async () => {
+		const { model, services } = createModel()
+
+		expect(await countBackgroundRenders(services, () => model.takePhoto())).toBe(0)
 	})
 
 	test('without a sheet has corners that are inset by 10%', async () => {

@@ -1,11 +1,12 @@
 import type { SkImage } from '@shopify/react-native-skia'
 
+import { waitUntilForeground } from '../../../core/async/foreground'
 import { interpolatePoints } from '../../../core/geometry/point'
 import { createRectQuad, mapQuad, type Quad } from '../../../core/geometry/quad'
 import { limitLongEdge } from '../../../core/geometry/size'
-import { loadImage } from '../../../core/imaging/imageCodec'
 import { getImageSize, resizeImage } from '../../../core/imaging/imagePixels'
 import { importImage } from '../../../core/imaging/import/importImage'
+import { loadImageInForeground } from '../../../core/imaging/loadImageInForeground'
 import { detectSheet } from '../../../core/imaging/sheetDetection'
 import type { CameraPhoto } from '../../../core/services/camera'
 import type { Services } from '../../../core/services/services'
@@ -16,7 +17,7 @@ import { ScanFileBatch } from '../ScanFileBatch'
 import { clampToPhoto } from '../scanGeometry'
 
 /** Sharp in the magnifier, with a quarter of the pixels of a 12-megapixel photo. */
-const PREVIEW_LONG_EDGE = 2048
+const PHOTO_PREVIEW_LONG_EDGE = 2048
 /** Inset by 10% on each side. */
 const DEFAULT_CORNERS = createRectQuad({ x: 0.1, y: 0.1, width: 0.8, height: 0.8 })
 /** As a fraction of the sheet. Its edge is blurred, so an exact cut keeps a fringe of the desk. */
@@ -29,9 +30,9 @@ function trimCorners(corners: Quad): Quad {
 }
 
 async function loadPreviewImage(services: Services, path: string): Promise<SkImage> {
-	const photo = await loadImage(services.fileStorage, services.fileStorage.getUri(path))
+	const photo = await loadImageInForeground(services.fileStorage, path)
 	try {
-		const size = limitLongEdge(getImageSize(photo), PREVIEW_LONG_EDGE)
+		const size = limitLongEdge(getImageSize(photo), PHOTO_PREVIEW_LONG_EDGE)
 		return resizeImage(services.imageRenderer, photo, size)
 	} finally {
 		photo.dispose()
@@ -52,6 +53,7 @@ export async function createScan(services: Services, photo: CameraPhoto): Promis
 		preview = await loadPreviewImage(services, path)
 		const detectedCorners = await detectSheet(services.imageRenderer, preview, 'final')
 		const corners = detectedCorners ? trimCorners(detectedCorners) : DEFAULT_CORNERS
+		await waitUntilForeground()
 		return {
 			id: createId(),
 			rawUri: path,

@@ -1,6 +1,7 @@
 import { createRectQuad } from '../../../core/geometry/quad'
 import { commonText } from '../../../core/i18n/commonText'
 import { scanText } from '../../../core/i18n/scanText'
+import { countBackgroundRenders } from '../../../dev/jest/backgroundRenders'
 import { createPhotographedScan, readEncodedSize } from '../../../dev/jest/scanFixtures'
 import { rotateCorners } from '../scanGeometry'
 import { CornerAdjustModel } from './CornerAdjustModel'
@@ -120,4 +121,20 @@ test('Apply on a full disk says so and keeps the scan', async () => {
 
 	expect(notices).toMatchObject([{ kind: 'error', detail: commonText.storageFull }])
 	expect(getScan()).toBe(scan)
+})
+
+test('Apply renders nothing in the background', async () => {
+	const { model, services } = await createModel()
+
+	expect(await countBackgroundRenders(services, () => model.applyCorners())).toBe(0)
+})
+
+test('Reset without a moved corner keeps the applied artwork', async () => {
+	const { model, getScan } = await createModel()
+	await model.applyCorners()
+	const appliedScan = getScan()
+
+	model.resetCorners()
+
+	expect(getScan()).toBe(appliedScan)
 })

@@ -1,16 +1,18 @@
 import { waitForRender } from '../../../core/async/delay'
 import type { ShowNotice } from '../../../core/components/toast/notice'
 import type { Quad } from '../../../core/geometry/quad'
+import { limitLongEdge } from '../../../core/geometry/size'
 import { scanText } from '../../../core/i18n/scanText'
 import type { Services } from '../../../core/services/services'
 import type { RatioPreset, Scan } from '../../../core/storage/schemas/scan'
 import type { ScanStore } from '../../../core/store/scanStore'
 import { Store } from '../../../core/store/Store'
 import { describeScanError } from '../describeScanError'
+import { PREVIEW_LONG_EDGE } from '../finish/previewImages'
 import { rectifyPhoto } from '../rectifyPhoto'
 import { ScanFileBatch } from '../ScanFileBatch'
-import { rotateCorners } from '../scanGeometry'
-import { editScan } from '../scanRecord'
+import { getArtworkSize, rotateCorners } from '../scanGeometry'
+import { editScan, isChangedBy } from '../scanRecord'
 import { findQuadDefect } from './quadDefect'
 
 export class CornerAdjustModel extends Store<{ isApplying: boolean }> {
@@ -66,7 +68,8 @@ export class CornerAdjustModel extends Store<{ isApplying: boolean }> {
 	}
 
 	private async storeArtwork(scan: Scan): Promise<boolean> {
-		const artwork = await rectifyPhoto(this.services, scan, scan.previewUri)
+		const size = limitLongEdge(getArtworkSize(scan), PREVIEW_LONG_EDGE)
+		const artwork = await rectifyPhoto(this.services, scan, scan.previewUri, size)
 		const files = new ScanFileBatch(this.services)
 		try {
 			// The user can leave, and replace or edit the scan, while its photo loads.
@@ -89,6 +92,8 @@ export class CornerAdjustModel extends Store<{ isApplying: boolean }> {
 	private editGeometry(getChanges: (scan: Scan) => Partial<Scan>): boolean {
 		const scan = this.getEditableScan()
 		if (!scan) return false
-		return editScan(this.store, { ...getChanges(scan), warpedUri: null }, this.showNotice)
+		const changes = getChanges(scan)
+		if (!isChangedBy(scan, changes)) return true
+		return editScan(this.store, { ...changes, warpedUri: null }, this.showNotice)
 	}
 }

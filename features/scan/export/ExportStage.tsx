@@ -15,8 +15,8 @@ export function ExportStage({ request }: { request: CaptureRequest }) {
 	// view-shot draws a view at its layout size, so only this size gives full detail.
 	const width = layout.size.width / PixelRatio.get()
 	const height = layout.size.height / PixelRatio.get()
-	// A capture can round a fractional size up, which would leave a white line along two edges.
-	const captureSize = { width: Math.floor(width), height: Math.floor(height) }
+	// `computeExportLayout` keeps the picture within half a pixel of this size.
+	const captureSize = { width: Math.round(width), height: Math.round(height) }
 
 	function handleImageDisplay(uri: string) {
 		pendingUris.current.delete(uri)

@@ -1,6 +1,7 @@
 import { commonText } from '../../../core/i18n/commonText'
 import { scanText } from '../../../core/i18n/scanText'
 import type { FakeSettings } from '../../../dev/FakeSettingsStore'
+import { countBackgroundRenders } from '../../../dev/jest/backgroundRenders'
 import {
 	captureArtwork,
 	createAppliedScan,
@@ -20,6 +21,17 @@ async function createExporter(settings?: Partial<FakeSettings>) {
 	return { ...fixture, captureView, exporter }
 }
 
+async function createFramedAndSignedExporter() {
+	const fixture = await createExporter()
+	storeSignature(fixture)
+	fixture.stores.scan.saveRecord({
+		...fixture.getScan(),
+		frameId: 'gallery',
+		signaturePlacement: DEFAULT_PLACEMENT
+	})
+	return fixture
+}
+
 test('Save adds the picture to the photo library and says so', async () => {
 	const { exporter, services, notices } = await createExporter()
 
@@ -30,9 +42,11 @@ test('Save adds the picture to the photo library and says so', async () => {
 })
 
 test('the picture has the resolution of the full photo, not of its preview', async () => {
-	const { exporter, services, getScan } = await createExporter({ scene: 'lowContrast' })
-	const fullPhoto = encodeSolidImage({ width: 300, height: 400 }, 'white')
-	services.fileStorage.writeBytes(getScan().rawUri, fullPhoto)
+	const { exporter, services, stores, getScan } = await createExporter({ scene: 'lowContrast' })
+	const rawSize = { width: 300, height: 400 }
+	services.fileStorage.writeBytes(getScan().rawUri, encodeSolidImage(rawSize, 'white'))
+	services.fileStorage.deleteFile(getScan().previewUri)
+	stores.scan.saveRecord({ ...getScan(), rawSize })
 
 	await exporter.saveToPhotos()
 
@@ -49,19 +63,18 @@ test('a double tap saves once', async () => {
 })
 
 test('saving a framed and signed scan leaves no layer file', async () => {
-	const fixture = await createExporter()
-	const { exporter, services, stores, getScan } = fixture
-	storeSignature(fixture)
-	stores.scan.saveRecord({
-		...getScan(),
-		frameId: 'gallery',
-		signaturePlacement: DEFAULT_PLACEMENT
-	})
+	const { exporter, services, stores, getScan } = await createFramedAndSignedExporter()
 
 	await exporter.saveToPhotos()
 
 	expect(getScan().outputUri).not.toBeNull()
 	expect(services.fileStorage.listFiles('scans').sort()).toEqual(stores.scan.listUsedFiles().sort())
+})
+
+test('saving a framed and signed scan renders nothing in the background', async () => {
+	const { exporter, services } = await createFramedAndSignedExporter()
+
+	expect(await countBackgroundRenders(services, () => exporter.saveToPhotos())).toBe(0)
 })
 
 test('a refused permission offers the system settings', async () => {
@@ -98,6 +111,18 @@ test('a blank capture is never saved', async () => {
 	expect(services.photoLibrary.listSavedFiles()).toEqual([])
 })
 
+test('artwork that the GPU did not render is never saved', async () => {
+	const { exporter, services } = await createExporter()
+	const { renderImage } = services.imageRenderer
+	services.imageRenderer = {
+		renderImage: jest.fn(renderImage).mockImplementationOnce(size => renderImage(size, () => {}))
+	}
+
+	await exporter.saveToPhotos()
+
+	expect(services.photoLibrary.listSavedFiles()).toEqual([])
+})
+
 test('an undersized capture is never saved', async () => {
 	const { exporter, services, captureView } = await createExporter({ scene: 'lowContrast' })
 	captureView.mockResolvedValue(encodeSolidImage({ width: 60, height: 80 }, 'white'))
@@ -114,6 +139,16 @@ test('Share offers the picture and leaves the scan unsaved', async () => {
 
 	expect(services.shareSheet.listSharedFiles()).toHaveLength(1)
 	expect(getScan().outputUri).toBeNull()
+})
+
+test('a second tap while the share sheet opens is ignored', async () => {
+	const { exporter, services } = await createExporter()
+	const shareFile = jest.spyOn(services.shareSheet, 'shareFile')
+	shareFile.mockImplementationOnce(() => exporter.shareScan())
+
+	await exporter.shareScan()
+
+	expect(shareFile).toHaveBeenCalledTimes(1)
 })
 
 test('Save after Share reuses the picture', async () => {

@@ -21,6 +21,8 @@ export class ScanExporter extends Store<{ activity: Activity | null }> {
 	 * and because an Android share target can read it after the share sheet has closed.
 	 */
 	private unsavedExport: { scan: Scan; path: string } | null = null
+	/** Unlike `activity`, this lasts until the share sheet has closed. */
+	private isSharing = false
 
 	constructor(
 		private readonly services: Services,
@@ -40,11 +42,15 @@ export class ScanExporter extends Store<{ activity: Activity | null }> {
 	}
 
 	async shareScan(): Promise<void> {
+		if (this.isSharing) return
+		this.isSharing = true
 		try {
 			const path = await this.runExclusively('sharing', scan => this.prepareExport(scan))
 			if (path !== null) await this.services.shareSheet.shareFile(path)
 		} catch (error) {
 			this.showFailure(scanText.finish.shareFailed, error)
+		} finally {
+			this.isSharing = false
 		}
 	}
 

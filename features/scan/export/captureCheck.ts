@@ -10,12 +10,15 @@ import type { FrameLayout } from '../frames/frameLayout'
 const SAMPLE_EDGE = 32
 /** In samples. Keeps the frame, which downscaling blurs into the artwork, out of the measure. */
 const SAMPLE_INSET = 2
-/** The captured view is a whole number of points, and a point is up to this many pixels. */
+/** A capture can round the size of its view by a point, which is up to this many pixels. */
 const SIZE_TOLERANCE_PX = 5
 /** Of 255. Compression and color conversion keep more than half of the contrast, less this. */
 const CONTRAST_TOLERANCE = 2
 
-/** Returns the range of the green channel, 0-255, over a coarse sample of `area` of `image`. */
+/**
+ * Returns the range of the green channel, 0-255, over a coarse sample of `area` of the opaque
+ * `image`. Throws if the sample is transparent, which is the result of a render that the GPU refused.
+ */
 export function measureContrast(renderer: ImageRenderer, image: SkImage, area: Rect): number {
 	const scaleX = (SAMPLE_EDGE + 2 * SAMPLE_INSET) / area.width
 	const scaleY = (SAMPLE_EDGE + 2 * SAMPLE_INSET) / area.height
@@ -29,7 +32,9 @@ export function measureContrast(renderer: ImageRenderer, image: SkImage, area: R
 		const sample = renderer.renderImage({ width: SAMPLE_EDGE, height: SAMPLE_EDGE }, canvas =>
 			drawImageInRect(canvas, image, target)
 		)
-		const levels = readRgbaPixels(track(sample)).data.filter((_, index) => index % 4 === 1)
+		const { data } = readRgbaPixels(track(sample))
+		if (data.every(value => value === 0)) throw new Error('The sample of image is transparent')
+		const levels = data.filter((_, index) => index % 4 === 1)
 		return Math.max(...levels) - Math.min(...levels)
 	})
 }

@@ -1,10 +1,11 @@
 import dayjs from 'dayjs'
+import { PixelRatio } from 'react-native'
 
+import { yieldToEventLoop } from '../../../core/async/delay'
+import { waitUntilForeground } from '../../../core/async/foreground'
 import { getLongEdge, scaleToLongEdge, type Size } from '../../../core/geometry/size'
 import { withDisposalScope } from '../../../core/imaging/disposalScope'
-import { loadImage } from '../../../core/imaging/imageCodec'
-import { getImageSize } from '../../../core/imaging/imagePixels'
-import { MAX_IMAGE_EDGE } from '../../../core/imaging/imageRenderer'
+import { loadImageInForeground } from '../../../core/imaging/loadImageInForeground'
 import { tintSignature } from '../../../core/imaging/signature/tintSignature'
 import type { Services } from '../../../core/services/services'
 import { createId } from '../../../core/storage/createId'
@@ -13,12 +14,14 @@ import type { Signature } from '../../../core/storage/schemas/signature'
 import { SCAN_DIRECTORY } from '../../../core/store/scanStore'
 import { findFrame, type Composition, type SignatureImage } from '../composition/composition'
 import { getSignatureSize, INK_COLORS } from '../composition/signatureLayout'
-import { computeFrameLayout, type FrameLayout } from '../frames/frameLayout'
+import type { FrameLayout } from '../frames/frameLayout'
 import { renderFrame } from '../frames/renderFrame'
 import { applyEvenLight } from '../imaging/evenLight'
 import { rectifyPhoto } from '../rectifyPhoto'
 import { ScanFileBatch } from '../ScanFileBatch'
+import { getArtworkSize } from '../scanGeometry'
 import { checkCapture, measureContrast } from './captureCheck'
+import { computeExportLayout } from './exportLayout'
 
 export type CaptureContent = { composition: Composition; placement: SignaturePlacement | null }
 
@@ -28,26 +31,26 @@ export type CaptureView = (content: CaptureContent) => Promise<Uint8Array>
 type ExportServices = Pick<Services, 'fileStorage' | 'imageRenderer'>
 type ExportContext = ExportServices & { scan: Scan; files: ScanFileBatch }
 
-async function writeArtwork(context: ExportContext) {
+async function writeArtwork(context: ExportContext, { width, height }: Size) {
 	const { fileStorage, imageRenderer, scan, files } = context
-	const rectified = await rectifyPhoto(context, scan, scan.rawUri)
+	const rectified = await rectifyPhoto(context, scan, scan.rawUri, { width, height })
 	return withDisposalScope(track => {
 		track(rectified)
 		const artwork = scan.evenLight ? track(applyEvenLight(imageRenderer, rectified)) : rectified
-		const size = getImageSize(artwork)
-		const layout = computeFrameLayout(findFrame(scan), size, MAX_IMAGE_EDGE)
 		return {
-			layout,
-			artworkUri: fileStorage.getUri(files.writeResizedImage(artwork, layout.artworkRect)),
-			contrast: measureContrast(imageRenderer, artwork, { x: 0, y: 0, ...size })
+			contrast: measureContrast(imageRenderer, artwork, { x: 0, y: 0, width, height }),
+			artworkUri: fileStorage.getUri(files.writeImage(artwork))
 		}
 	})
 }
 
-function writeFrame(context: ExportContext, layout: FrameLayout): string | null {
+async function writeFrame(context: ExportContext, layout: FrameLayout): Promise<string | null> {
 	const { fileStorage, imageRenderer, scan, files } = context
 	const frame = findFrame(scan)
 	if (!frame) return null
+	// `AppState` does not change while the artwork's encoding blocks the JavaScript thread.
+	await yieldToEventLoop()
+	await waitUntilForeground()
 	return withDisposalScope(track =>
 		fileStorage.getUri(files.writeImage(track(renderFrame(imageRenderer, frame, layout))))
 	)
@@ -60,7 +63,7 @@ async function writeSignature(
 ): Promise<SignatureImage | null> {
 	const placement = scan.signaturePlacement
 	if (!signature || !placement) return null
-	const image = await loadImage(fileStorage, fileStorage.getUri(signature.pngUri))
+	const image = await loadImageInForeground(fileStorage, signature.pngUri)
 	return withDisposalScope(track => {
 		const tinted = track(tintSignature(imageRenderer, track(image), INK_COLORS[scan.signatureInk]))
 		const aspectRatio = image.width() / image.height()
@@ -87,14 +90,16 @@ export async function exportScan(
 ): Promise<string> {
 	const files = new ScanFileBatch({ fileStorage, imageRenderer })
 	const context = { fileStorage, imageRenderer, scan, files }
+	const layout = computeExportLayout(findFrame(scan), getArtworkSize(scan), PixelRatio.get())
 	try {
-		const { layout, artworkUri, contrast } = await writeArtwork(context)
-		const frameUri = writeFrame(context, layout)
+		const { artworkUri, contrast } = await writeArtwork(context, layout.artworkRect)
+		const frameUri = await writeFrame(context, layout)
 		const signature = await writeSignature(context, storedSignature, layout.artworkRect)
 		const bytes = await captureView({
 			composition: { layout, frameUri, artworkUri, signature },
 			placement: scan.signaturePlacement
 		})
+		await waitUntilForeground()
 		checkCapture(imageRenderer, bytes, layout, contrast)
 		const path = createOutputPath()
 		fileStorage.writeBytes(path, bytes)

@@ -1,4 +1,5 @@
 import { waitForRender } from '../../../core/async/delay'
+import { waitUntilForeground } from '../../../core/async/foreground'
 import type { SignatureInk } from '../../../core/storage/schemas/scan'
 import { Store } from '../../../core/store/Store'
 import type { SignatureImage } from '../composition/composition'
@@ -80,7 +81,7 @@ export class PreviewCache extends Store<PreviewImages> {
 		const { frameUris, evenLightUris, signature } = this.getSnapshot()
 		if (frame && !frameUris[frame.id]) {
 			return async () => ({
-				frameUris: this.addFrame(frameUris, frame, aspectRatio, PREVIEW_LONG_EDGE)
+				frameUris: await this.addFrame(frameUris, frame, aspectRatio, PREVIEW_LONG_EDGE)
 			})
 		}
 		if (evenLight && !evenLightUris) {
@@ -99,12 +100,13 @@ export class PreviewCache extends Store<PreviewImages> {
 		const frame = FRAMES.find(({ id }) => !uris[id])
 		if (!frame) return null
 		return async () => ({
-			frameThumbnailUris: this.addFrame(uris, frame, aspectRatio, THUMBNAIL_LONG_EDGE)
+			frameThumbnailUris: await this.addFrame(uris, frame, aspectRatio, THUMBNAIL_LONG_EDGE)
 		})
 	}
 
-	private addFrame(uris: UrisByFrameId, frame: Frame, aspectRatio: number, longEdge: number) {
+	private async addFrame(uris: UrisByFrameId, frame: Frame, aspectRatio: number, longEdge: number) {
 		const layout = computePreviewLayout(frame, aspectRatio, longEdge)
+		await waitUntilForeground()
 		return { ...uris, [frame.id]: renderFrameUri(this.services.imageRenderer, frame, layout) }
 	}
 }

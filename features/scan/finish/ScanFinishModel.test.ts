@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native'
 
+import { countBackgroundRenders } from '../../../dev/jest/backgroundRenders'
 import { captureArtwork, createAppliedScan, storeSignature } from '../../../dev/jest/scanFixtures'
 import { DEFAULT_PLACEMENT } from '../composition/signatureLayout'
 import { ScanFinishModel } from './ScanFinishModel'
@@ -124,4 +125,18 @@ test('a failed preview can be rendered again', async () => {
 	await waitForStatus('ready')
 
 	expect(model.previews.getSnapshot().evenLightUris).not.toBeNull()
+})
+
+test('no preview is rendered in the background', async () => {
+	const fixture = await createModel()
+	const { model, services, openScreen, waitForStatus } = fixture
+	storeSignature(fixture)
+	model.setOptions({ frameId: 'floater', evenLight: true, signaturePlacement: DEFAULT_PLACEMENT })
+
+	const renderCount = await countBackgroundRenders(services, () => {
+		openScreen()
+		return waitForStatus('ready')
+	})
+
+	expect(renderCount).toBe(0)
 })

@@ -2,9 +2,9 @@ import { ImageFormat, type SkImage } from '@shopify/react-native-skia'
 
 import { limitLongEdge, scaleToLongEdge } from '../../../core/geometry/size'
 import { withDisposalScope } from '../../../core/imaging/disposalScope'
-import { loadImage } from '../../../core/imaging/imageCodec'
 import { getImageSize, resizeImage } from '../../../core/imaging/imagePixels'
 import type { ImageRenderer } from '../../../core/imaging/imageRenderer'
+import { loadImageInForeground } from '../../../core/imaging/loadImageInForeground'
 import { tintSignature } from '../../../core/imaging/signature/tintSignature'
 import type { Services } from '../../../core/services/services'
 import type { SignatureInk } from '../../../core/storage/schemas/scan'
@@ -52,10 +52,9 @@ export async function renderEvenLightUris(
 	{ fileStorage, imageRenderer }: PreviewServices,
 	artworkPath: string
 ): Promise<ArtworkUris> {
-	const artwork = await loadImage(fileStorage, fileStorage.getUri(artworkPath))
+	const artwork = await loadImageInForeground(fileStorage, artworkPath)
 	return withDisposalScope(track => {
-		const preview = track(shrinkImage(imageRenderer, track(artwork), PREVIEW_LONG_EDGE))
-		const corrected = track(applyEvenLight(imageRenderer, preview))
+		const corrected = track(applyEvenLight(imageRenderer, track(artwork)))
 		const thumbnail = track(shrinkImage(imageRenderer, corrected, THUMBNAIL_LONG_EDGE))
 		return { uri: encodeJpegUri(corrected), thumbnailUri: encodeJpegUri(thumbnail) }
 	})
@@ -65,7 +64,7 @@ export async function renderSignatureImages(
 	{ fileStorage, imageRenderer }: PreviewServices,
 	signaturePath: string
 ): Promise<Record<SignatureInk, SignatureImage>> {
-	const signature = await loadImage(fileStorage, fileStorage.getUri(signaturePath))
+	const signature = await loadImageInForeground(fileStorage, signaturePath)
 	return withDisposalScope(track => {
 		const preview = track(shrinkImage(imageRenderer, track(signature), SIGNATURE_LONG_EDGE))
 		const renderInk = (ink: SignatureInk) => {

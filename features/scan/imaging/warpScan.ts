@@ -1,35 +1,24 @@
 import { Skia, TileMode, type SkImage } from '@shopify/react-native-skia'
 
 import { computeHomography } from '../../../core/geometry/homography'
-import { getDistance } from '../../../core/geometry/point'
 import { createRectQuad, type Quad } from '../../../core/geometry/quad'
-import { limitLongEdge, type Size } from '../../../core/geometry/size'
+import type { Size } from '../../../core/geometry/size'
 import { withDisposalScope } from '../../../core/imaging/disposalScope'
-import { MAX_IMAGE_EDGE, type ImageRenderer } from '../../../core/imaging/imageRenderer'
+import type { ImageRenderer } from '../../../core/imaging/imageRenderer'
 
 /** This cubic filter keeps pencil lines sharp, where bilinear sampling blurs them. */
 const CATMULL_ROM = { b: 0, c: 0.5 }
 
-/** Returns the smallest size of `aspectRatio` that shrinks no side of `corners`, within the limit. */
-function computeScanSize(corners: Quad, aspectRatio: number): Size {
-	const [top, right, bottom, left] = corners.map((corner, index) =>
-		getDistance(corner, corners[(index + 1) % 4])
-	)
-	const height = Math.max(left, right, top / aspectRatio, bottom / aspectRatio)
-	return limitLongEdge({ width: height * aspectRatio, height }, MAX_IMAGE_EDGE)
-}
-
 /**
- * Rectifies the area of `photo` inside `corners`, in pixels, to `aspectRatio` (width / height).
+ * Rectifies the area of `photo` inside `corners`, in pixels, to an image of `size`.
  * The first corner becomes the top left. Throws a RangeError if `corners` is degenerate.
  */
 export function warpScan(
 	renderer: ImageRenderer,
 	photo: SkImage,
 	corners: Quad,
-	aspectRatio: number
+	size: Size
 ): SkImage {
-	const size = computeScanSize(corners, aspectRatio)
 	const photoToScan = computeHomography(corners, createRectQuad({ x: 0, y: 0, ...size }))
 	if (!photoToScan) throw new RangeError(`corners is degenerate: ${JSON.stringify(corners)}`)
 
