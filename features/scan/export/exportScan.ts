@@ -31,14 +31,14 @@ export type CaptureView = (content: CaptureContent) => Promise<Uint8Array>
 type ExportServices = Pick<Services, 'fileStorage' | 'imageRenderer'>
 type ExportContext = ExportServices & { scan: Scan; files: ScanFileBatch }
 
-async function writeArtwork(context: ExportContext, { width, height }: Size) {
+async function writeArtwork(context: ExportContext, size: Size) {
 	const { fileStorage, imageRenderer, scan, files } = context
-	const rectified = await rectifyPhoto(context, scan, scan.rawUri, { width, height })
+	const rectified = await rectifyPhoto(context, scan, scan.rawUri, size)
 	return withDisposalScope(track => {
 		track(rectified)
 		const artwork = scan.evenLight ? track(applyEvenLight(imageRenderer, rectified)) : rectified
 		return {
-			contrast: measureContrast(imageRenderer, artwork, { x: 0, y: 0, width, height }),
+			contrast: measureContrast(imageRenderer, artwork, { ...size, x: 0, y: 0 }),
 			artworkUri: fileStorage.getUri(files.writeImage(artwork))
 		}
 	})

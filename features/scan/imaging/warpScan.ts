@@ -19,7 +19,7 @@ export function warpScan(
 	corners: Quad,
 	size: Size
 ): SkImage {
-	const photoToScan = computeHomography(corners, createRectQuad({ x: 0, y: 0, ...size }))
+	const photoToScan = computeHomography(corners, createRectQuad({ ...size, x: 0, y: 0 }))
 	if (!photoToScan) throw new RangeError(`corners is degenerate: ${JSON.stringify(corners)}`)
 
 	return withDisposalScope(track => {
