@@ -90,7 +90,6 @@ const cornerStates: ScreenState[] = [
 	{
 		name: 'corners-magnifier',
 		settings: HANDHELD,
-		isTransient: true,
 		async reach({ page, touch }) {
 			await photographArtwork(page)
 			await touch.pressFinger(0, getCornerHandle(page, 'Bottom right'))
