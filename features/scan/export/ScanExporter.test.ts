@@ -1,7 +1,7 @@
 import { createRectQuad } from '../../../core/geometry/quad'
 import { commonText } from '../../../core/i18n/commonText'
 import { scanText } from '../../../core/i18n/scanText'
-import { decodeImage } from '../../../core/imaging/imageCodec'
+import { decodeImage, encodeImage } from '../../../core/imaging/imageCodec'
 import type { FakeSettings } from '../../../dev/FakeSettingsStore'
 import { countBackgroundRenders } from '../../../dev/jest/backgroundRenders'
 import {
@@ -11,7 +11,7 @@ import {
 	readEncodedSize,
 	storeSignature
 } from '../../../dev/jest/scanFixtures'
-import { readPixel } from '../../../dev/jest/testImages'
+import { readPixel, renderRects } from '../../../dev/jest/testImages'
 import { DEFAULT_PLACEMENT } from '../composition/signatureLayout'
 import type { CaptureContent } from './exportScan'
 import { ScanExporter } from './ScanExporter'
@@ -57,20 +57,22 @@ test('the picture has the resolution of the full photo, not of its preview', asy
 	expect(readEncodedSize(bytes)).toEqual({ width: 240, height: 320 })
 })
 
-test('artwork that shrinks to make room for its frame fills the opening', async () => {
+test('artwork that shrinks to make room for its frame keeps its bottom edge', async () => {
 	const fixture = await createExporter({ scene: 'lowContrast' })
 	const { exporter, services, stores, captureView, getScan } = fixture
 	const rawSize = { width: 4096, height: 128 }
 	const corners = createRectQuad({ x: 0, y: 0, width: 1, height: 1 })
-	services.fileStorage.writeBytes(getScan().rawUri, encodeSolidImage(rawSize, 'white'))
+	const bottomStripe = { x: 0, y: 120, width: 4096, height: 8, color: 'white' }
+	const photo = renderRects(rawSize, 'black', [bottomStripe])
+	services.fileStorage.writeBytes(getScan().rawUri, encodeImage(photo, 'png'))
 	stores.scan.saveRecord({ ...getScan(), rawSize, corners, frameId: 'gallery' })
 
 	await exporter.saveToPhotos()
 
-	const { x, y } = captureView.mock.calls[0][0].composition.layout.artworkRect
+	const { x, y, height } = captureView.mock.calls[0][0].composition.layout.artworkRect
 	const [{ bytes }] = services.photoLibrary.listSavedFiles()
-	const [topLeftRed] = readPixel(decodeImage(bytes), x, y)
-	expect(topLeftRed).toBeGreaterThan(200)
+	const [bottomLeftRed] = readPixel(decodeImage(bytes), x, y + height - 1)
+	expect(bottomLeftRed).toBeGreaterThan(200)
 })
 
 test('a double tap saves once', async () => {
