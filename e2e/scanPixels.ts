@@ -1,6 +1,7 @@
 import sharp from 'sharp'
 
 import { computeHomography } from '../core/geometry/homography'
+import { fitLine } from '../core/geometry/line'
 import type { Point } from '../core/geometry/point'
 import { createRectQuad, projectQuad, scaleQuad, UNIT_QUAD, type Quad } from '../core/geometry/quad'
 import { toDegrees } from '../core/geometry/scalar'
@@ -68,11 +69,8 @@ export function locatePageMarks(image: RgbaImage): Point[] {
 
 /** Returns the clockwise angle of the principal axis of `points`. */
 export function measureAxisAngleDeg(points: Point[]): number {
-	const meanX = averageOver(points, ({ x }) => x)
-	const meanY = averageOver(points, ({ y }) => y)
-	const covariance = averageOver(points, ({ x, y }) => (x - meanX) * (y - meanY))
-	const varianceDifference = averageOver(points, ({ x, y }) => (x - meanX) ** 2 - (y - meanY) ** 2)
-	return toDegrees(Math.atan2(2 * covariance, varianceDifference) / 2)
+	const { direction } = fitLine(points)
+	return toDegrees(Math.atan(direction.y / direction.x))
 }
 
 /** Returns the largest channel difference, 0-255, between 24x24 px copies of the images. */

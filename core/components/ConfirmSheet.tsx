@@ -1,27 +1,25 @@
 import { commonText } from '../i18n/commonText'
 import { Button } from './Button'
+import { DoubleTapBlocker } from './DoubleTapBlocker'
 import { Sheet } from './Sheet'
 
 type Props = {
 	title: string
 	message: string
-	confirmLabel: string
+	/** The label of the destructive button. */
+	action: string
 	onConfirm: () => void
-	/** Called on cancellation, and before `onConfirm`. */
-	onClose: () => void
+	onCancel: () => void
 }
 
-/** Asks before a destructive action. */
-export function ConfirmSheet({ title, message, confirmLabel, onConfirm, onClose }: Props) {
-	function handleConfirm() {
-		onClose()
-		onConfirm()
-	}
-
+/** Asks before a destructive action. The parent unmounts it after either callback. */
+export function ConfirmSheet({ title, message, action, onConfirm, onCancel }: Props) {
 	return (
-		<Sheet title={title} hint={message} onClose={onClose}>
-			<Button variant="danger" label={confirmLabel} onPress={handleConfirm} />
-			<Button variant="neutral" label={commonText.cancel} onPress={onClose} />
+		<Sheet title={title} hint={message} onClose={onCancel}>
+			<Button variant="danger" label={action} onPress={onConfirm} />
+			<Button variant="neutral" label={commonText.cancel} onPress={onCancel} />
+			{/* While the sheet opens, its buttons pass over the control that opened it. */}
+			<DoubleTapBlocker />
 		</Sheet>
 	)
 }

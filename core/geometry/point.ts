@@ -1,3 +1,5 @@
+import { clampValue } from './scalar'
+
 export type Point = { readonly x: number; readonly y: number }
 
 export function getDistance(first: Point, second: Point): number {
@@ -8,6 +10,11 @@ export function getDistance(first: Point, second: Point): number {
 export function subtractPoints(end: Point, start: Point): Point {
 	'worklet'
 	return { x: end.x - start.x, y: end.y - start.y }
+}
+
+export function clampToUnitSquare({ x, y }: Point): Point {
+	'worklet'
+	return { x: clampValue(x, 0, 1), y: clampValue(y, 0, 1) }
 }
 
 /** Returns the point at `fraction` of the way from `start` (0) to `end` (1). */

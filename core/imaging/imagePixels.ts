@@ -8,7 +8,7 @@ import {
 	type SkPaint
 } from '@shopify/react-native-skia'
 
-import type { Rect, Size } from '../geometry/size'
+import { limitLongEdge, type Rect, type Size } from '../geometry/size'
 import type { RgbaImage } from '../vision/rgbaImage'
 import type { ImageRenderer } from './imageRenderer'
 
@@ -40,8 +40,13 @@ export function resizeImage(
 	mipmapMode = MipmapMode.Linear
 ): SkImage {
 	return renderer.renderImage(size, canvas =>
-		drawImageInRect(canvas, image, { x: 0, y: 0, ...size }, null, mipmapMode)
+		drawImageInRect(canvas, image, { ...size, x: 0, y: 0 }, null, mipmapMode)
 	)
+}
+
+/** Returns a copy of `image` with a long edge of at most `maxLongEdge` px. */
+export function shrinkImage(renderer: ImageRenderer, image: SkImage, maxLongEdge: number): SkImage {
+	return resizeImage(renderer, image, limitLongEdge(getImageSize(image), maxLongEdge))
 }
 
 /** Copies every pixel of `image` synchronously, so downscale large images first. */

@@ -67,14 +67,14 @@ export class PurchaseStore extends Store<Snapshot> {
 		if (!this.canStartRequest(kind)) return
 		this.updateSnapshot({ [kind]: 'busy' })
 		const timer = setTimeout(() => this.updateSnapshot({ [kind]: 'timedOut' }), BILLING_TIMEOUT_MS)
-		const notice = await sendRequest().catch(describeFailure)
+		const notice = await sendRequest().catch(createFailureNotice)
 		clearTimeout(timer)
 		this.updateSnapshot({ [kind]: 'idle' })
 		if (notice) showNotice(notice)
 	}
 }
 
-function describeFailure(error: unknown): Notice {
+function createFailureNotice(error: unknown): Notice {
 	return error instanceof StoreUnavailableError
 		? purchaseNotices.unavailable
 		: purchaseNotices.unreachable

@@ -110,3 +110,8 @@ body {
 [role='slider'] {
 	touch-action: none;
 }
+
+/* Expo's Fast Refresh badge would cover the app's bottom-left control. */
+.__expo_fast_refresh {
+	display: none !important;
+}

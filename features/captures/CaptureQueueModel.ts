@@ -101,6 +101,7 @@ export class CaptureQueueModel extends Store<Snapshot> {
 	}
 
 	deleteCapture(id: string): void {
+		this.closeSheet()
 		saveOrNotify(() => {
 			const isDeleted = this.stores.captures.deleteCapture(id)
 			if (!isDeleted) this.showNotice({ kind: 'info', title: captureText.queue.stillSaving })

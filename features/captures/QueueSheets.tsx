@@ -39,9 +39,9 @@ export function QueueSheets({ sheet, model }: { sheet: QueueSheet; model: Captur
 					message={
 						hasFile(sheet.capture) ? confirmDelete.message : confirmDelete.fileMissingMessage
 					}
-					confirmLabel={commonText.delete}
+					action={commonText.delete}
 					onConfirm={() => model.deleteCapture(sheet.capture.id)}
-					onClose={model.closeSheet}
+					onCancel={model.closeSheet}
 				/>
 			)
 		case 'deleteUnreadable':
@@ -49,9 +49,9 @@ export function QueueSheets({ sheet, model }: { sheet: QueueSheet; model: Captur
 				<ConfirmSheet
 					title={confirmDelete.entryTitle}
 					message={confirmDelete.entryMessage}
-					confirmLabel={commonText.delete}
+					action={commonText.delete}
 					onConfirm={() => model.deleteCapture(sheet.id)}
-					onClose={model.closeSheet}
+					onCancel={model.closeSheet}
 				/>
 			)
 	}

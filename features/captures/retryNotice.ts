@@ -1,6 +1,6 @@
 import type { Notice } from '../../core/components/toast/notice'
+import { createSettingsAction } from '../../core/components/toast/settingsAction'
 import { captureText } from '../../core/i18n/captureText'
-import { commonText } from '../../core/i18n/commonText'
 import { describeFailure } from '../../core/store/captures/captureNotice'
 import type { SaveOutcome } from '../../core/store/captures/CaptureStore'
 
@@ -22,11 +22,10 @@ export function createRetryNotice(outcomes: SaveOutcome[], openSystemSettings: (
 		}
 	}
 
-	const settingsAction = { label: commonText.openSettings, onPress: openSystemSettings }
 	return {
 		kind: 'error',
 		title: notices.notSaved(getSubject(failures)),
 		detail: describeFailure(firstError, failures[0]).cause,
-		action: firstError === 'permissionDenied' ? settingsAction : undefined
+		action: createSettingsAction(firstError, openSystemSettings)
 	}
 }

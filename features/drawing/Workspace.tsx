@@ -2,9 +2,9 @@ import { useKeepAwake } from 'expo-keep-awake'
 import { useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { DoubleTapBlocker } from '../../core/components/DoubleTapBlocker'
 import { useLayoutSize } from '../../core/hooks/useLayoutSize'
 import { useSnapshot } from '../../core/store/useSnapshot'
-import { DoubleTapBlocker } from './controls/DoubleTapBlocker'
 import { ExitPrompt } from './controls/ExitPrompt'
 import { FloatingActions } from './controls/FloatingActions'
 import { SideRail } from './controls/SideRail'
@@ -29,7 +29,10 @@ function BottomControls() {
 			{mode === 'keyPoints' && <KeyPointBar />}
 			{mode === 'finished' && <FloatingActions />}
 			{mode === 'finished' && <ToolPanel />}
-			<DoubleTapBlocker key={mode} />
+			{/* Unlock replaces Done, and Start drawing replaces Aligned, in the same position. */}
+			<View style={styles.bottomRow}>
+				<DoubleTapBlocker key={mode} />
+			</View>
 		</>
 	)
 }
@@ -63,5 +66,13 @@ export function Workspace() {
 
 const styles = StyleSheet.create({
 	workspace: { flex: 1 },
+	bottomRow: {
+		position: 'absolute',
+		left: 0,
+		right: 0,
+		bottom: 0,
+		height: 130,
+		pointerEvents: 'box-none'
+	},
 	railArea: { flex: 1, marginBottom: 12, pointerEvents: 'box-none' }
 })

@@ -72,6 +72,7 @@ export class HomeModel extends Store<Content & { sheet: HomeSheet | null }> {
 	}
 
 	deleteDraft(id: string): void {
+		this.closeSheet()
 		saveOrNotify(() => this.stores.drawings.deleteDraft(id), this.showNotice)
 		this.refreshContent()
 	}

@@ -41,9 +41,9 @@ export function HomeSheets({ sheet, model }: { sheet: HomeSheet; model: HomeMode
 				<ConfirmSheet
 					title={homeText.confirmDelete.title(sheet.name)}
 					message={homeText.confirmDelete.message}
-					confirmLabel={commonText.delete}
+					action={commonText.delete}
 					onConfirm={() => model.deleteDraft(sheet.id)}
-					onClose={model.closeSheet}
+					onCancel={model.closeSheet}
 				/>
 			)
 		case 'discard':
@@ -53,9 +53,12 @@ export function HomeSheets({ sheet, model }: { sheet: HomeSheet; model: HomeMode
 				<ConfirmSheet
 					title={text.title}
 					message={text.message(sheet.name)}
-					confirmLabel={text.action}
-					onConfirm={sheet.onConfirm}
-					onClose={model.closeSheet}
+					action={text.action}
+					onConfirm={() => {
+						model.closeSheet()
+						sheet.onConfirm()
+					}}
+					onCancel={model.closeSheet}
 				/>
 			)
 		}

@@ -61,9 +61,12 @@ export function ImportTab({ source, model }: Props) {
 				<ConfirmSheet
 					title={referenceText.remove.title(removalTarget.name)}
 					message={referenceText.remove.message}
-					confirmLabel={referenceText.remove.action}
-					onConfirm={() => model.removeRecent(removalTarget)}
-					onClose={() => setRemovalTarget(null)}
+					action={referenceText.remove.action}
+					onConfirm={() => {
+						setRemovalTarget(null)
+						model.removeRecent(removalTarget)
+					}}
+					onCancel={() => setRemovalTarget(null)}
 				/>
 			)}
 		</>

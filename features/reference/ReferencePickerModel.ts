@@ -1,8 +1,8 @@
 import dayjs from 'dayjs'
 
 import type { ShowNotice } from '../../core/components/toast/notice'
+import { createSettingsAction } from '../../core/components/toast/settingsAction'
 import { saveOrNotify } from '../../core/components/toast/saveOrNotify'
-import { commonText } from '../../core/i18n/commonText'
 import { referenceText } from '../../core/i18n/referenceText'
 import { describeImportError } from '../../core/imaging/import/describeImportError'
 import type { PickerSource } from '../../core/services/imagePicker'
@@ -94,15 +94,13 @@ export class ReferencePickerModel extends Store<{ isImporting: boolean }> {
 
 	private reportError(error: unknown): void {
 		const { services, showNotice } = this.dependencies
-		const settingsAction = {
-			label: commonText.openSettings,
-			onPress: () => services.permissions.openSystemSettings()
-		}
 		showNotice({
 			kind: 'error',
 			title: referenceText.importFailed,
 			detail: describeImportError(error),
-			action: getErrorCode(error) === 'permissionDenied' ? settingsAction : undefined
+			action: createSettingsAction(getErrorCode(error), () =>
+				services.permissions.openSystemSettings()
+			)
 		})
 	}
 }

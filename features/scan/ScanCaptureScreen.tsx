@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Button } from '../../core/components/Button'
 import { CameraGate } from '../../core/components/camera/CameraGate'
+import { ConfirmSheet } from '../../core/components/ConfirmSheet'
 import { playHaptic } from '../../core/components/haptics'
 import { Screen } from '../../core/components/Screen'
 import { showToast } from '../../core/components/toast/showToast'
@@ -16,7 +17,6 @@ import { useSnapshot } from '../../core/store/useSnapshot'
 import { SCREEN_MARGIN } from '../../core/theme/layout'
 import { ScanCamera } from './capture/ScanCamera'
 import { ScanCaptureModel } from './capture/ScanCaptureModel'
-import { ConfirmDeletionSheet } from './ConfirmDeletionSheet'
 import { useSavedScanCleanup } from './useSavedScanCleanup'
 
 export function ScanCaptureScreen() {
@@ -27,7 +27,6 @@ export function ScanCaptureScreen() {
 	const insets = useSafeAreaInsets()
 	const [model] = useState(() => new ScanCaptureModel(services, stores.scan, showToast))
 	const { phase } = useSnapshot(model)
-	const permission = useSnapshot(stores.permissions).camera
 
 	useEffect(() => model.attachScreen(), [model])
 	useSavedScanCleanup()
@@ -42,25 +41,25 @@ export function ScanCaptureScreen() {
 	}
 
 	const importPhoto = () => openScanWhenStored(model.importPhoto())
+	const importLink = (
+		<Button
+			variant="link"
+			icon="image-outline"
+			label={scanText.capture.importInstead}
+			busy={phase === 'processing'}
+			onPress={importPhoto}
+			style={[styles.importLink, { marginTop: insets.top }]}
+		/>
+	)
 
 	return (
 		<Screen>
-			<CameraGate onClose={goBack}>
+			<CameraGate onClose={goBack} alternative={importLink}>
 				<ScanCamera model={model} onShutter={takePhoto} onImport={importPhoto} />
 			</CameraGate>
-			{permission !== null && permission !== 'granted' && (
-				<Button
-					variant="link"
-					icon="image-outline"
-					label={scanText.capture.importInstead}
-					busy={phase === 'processing'}
-					onPress={importPhoto}
-					style={[styles.importLink, { marginTop: insets.top }]}
-				/>
-			)}
 			{phase === 'confirming' && (
-				<ConfirmDeletionSheet
-					text={scanText.confirmReplace}
+				<ConfirmSheet
+					{...scanText.confirmReplace}
 					onConfirm={() => openScanWhenStored(model.confirmReplacement())}
 					onCancel={model.cancelReplacement}
 				/>

@@ -2,12 +2,12 @@ import { useRoute } from '@react-navigation/native'
 import { useState } from 'react'
 
 import { Button } from '../../core/components/Button'
+import { ConfirmSheet } from '../../core/components/ConfirmSheet'
 import { IconButton } from '../../core/components/IconButton'
 import { Sheet } from '../../core/components/Sheet'
 import { scanText } from '../../core/i18n/scanText'
 import { useAppNavigation } from '../../core/navigation/routes'
 import type { Scan } from '../../core/storage/schemas/scan'
-import { ConfirmDeletionSheet } from './ConfirmDeletionSheet'
 import { useCloseScan } from './useCloseScan'
 
 type Props = { scan: Scan; disabled: boolean }
@@ -74,11 +74,7 @@ export function ScanMenu({ scan, disabled }: Props) {
 				</Sheet>
 			)}
 			{sheet === 'discard' && (
-				<ConfirmDeletionSheet
-					text={scanText.confirmDiscard}
-					onConfirm={discardScan}
-					onCancel={closeSheet}
-				/>
+				<ConfirmSheet {...scanText.confirmDiscard} onConfirm={discardScan} onCancel={closeSheet} />
 			)}
 		</>
 	)

@@ -16,11 +16,6 @@ const PRESET_RATIOS = { aSeries: Math.SQRT2, letter: 11 / 8.5, fourByFive: 5 / 4
 /** Bounds the estimate for a quad that is not the picture of a rectangle. */
 const MAX_ASPECT_RATIO = 12
 
-export function clampToPhoto({ x, y }: Point): Point {
-	'worklet'
-	return { x: clampValue(x, 0, 1), y: clampValue(y, 0, 1) }
-}
-
 /** Returns the closed SVG path through the corners of `quad`. */
 export function formatQuadPath(quad: Quad): string {
 	'worklet'

@@ -6,7 +6,7 @@ import { projectQuad, scaleQuad, UNIT_QUAD } from '../../../core/geometry/quad'
 import type { Size } from '../../../core/geometry/size'
 import type { alignmentText } from '../../../core/i18n/alignmentText'
 import { alignFrames } from '../../../core/imaging/frameAlignment'
-import { loadImage } from '../../../core/imaging/imageCodec'
+import { loadImageInForeground } from '../../../core/imaging/loadImageInForeground'
 import { detectSheet } from '../../../core/imaging/sheetDetection'
 import type { Services } from '../../../core/services/services'
 import type { Anchor, OpenDrawing, Placement } from '../../../core/storage/schemas/drawing'
@@ -31,7 +31,7 @@ async function processAnchorPhoto<Result>(
 	anchor: Anchor,
 	processImage: (image: SkImage) => Promise<Result>
 ): Promise<Result> {
-	const image = await loadImage(fileStorage, fileStorage.getUri(anchor.anchorPhotoUri))
+	const image = await loadImageInForeground(fileStorage, anchor.anchorPhotoUri)
 	return processImage(image).finally(() => image.dispose())
 }
 

@@ -1,6 +1,11 @@
 import { CAMERA_CENTER } from '../../../core/geometry/cameraSpace'
 import { projectPoint, type Matrix3 } from '../../../core/geometry/matrix'
-import { getDistance, subtractPoints, type Point } from '../../../core/geometry/point'
+import {
+	clampToUnitSquare,
+	getDistance,
+	subtractPoints,
+	type Point
+} from '../../../core/geometry/point'
 import { clampValue, normalizeAngle } from '../../../core/geometry/scalar'
 import type { Size } from '../../../core/geometry/size'
 import { applyTouchDelta, computeTouchDelta } from '../../../core/geometry/touchDelta'
@@ -22,8 +27,7 @@ export const DEFAULT_PLACEMENT: Placement = {
 /** Returns the point of the reference, in camera coordinates, that is closest to `point` on the page. */
 function findClosestReferencePoint(overlayMatrix: Matrix3, point: Point): Point | null {
 	'worklet'
-	const { x, y } = unprojectPoint(overlayMatrix, point)
-	return projectPoint(overlayMatrix, { x: clampValue(x, 0, 1), y: clampValue(y, 0, 1) })
+	return projectPoint(overlayMatrix, clampToUnitSquare(unprojectPoint(overlayMatrix, point)))
 }
 
 function isOnReference(overlayMatrix: Matrix3, point: Point): boolean {

@@ -1,8 +1,12 @@
 import { useSharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
-import { getDistance, subtractPoints, type Point } from '../../../core/geometry/point'
-import { clampValue } from '../../../core/geometry/scalar'
+import {
+	clampToUnitSquare,
+	getDistance,
+	subtractPoints,
+	type Point
+} from '../../../core/geometry/point'
 import type { TouchHandlers } from '../../../core/hooks/useTouchGesture'
 import type { KeyPoint } from '../../../core/storage/schemas/drawing'
 import { findTouchedIndex } from '../geometry/hitTest'
@@ -40,12 +44,12 @@ export function useKeyPointTouches(): TouchHandlers {
 			touch.set({ start, target, isDrag })
 			if (!isDrag || !target) return
 
-			const { x, y } = offsetProjectedPoint(
+			const position = offsetProjectedPoint(
 				screenMatrix.get(),
 				target,
 				subtractPoints(current[0], start)
 			)
-			const moved = { ...target, x: clampValue(x, 0, 1), y: clampValue(y, 0, 1) }
+			const moved = { ...target, ...clampToUnitSquare(position) }
 			keyPoints.set(keyPoints.get().map(point => (point.id === target.id ? moved : point)))
 		},
 		onEnd: wasCancelled => {

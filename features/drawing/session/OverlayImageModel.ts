@@ -3,7 +3,7 @@ import type { SkImage } from '@shopify/react-native-skia'
 import { waitForRender } from '../../../core/async/delay'
 import type { ShowNotice } from '../../../core/components/toast/notice'
 import { drawingText } from '../../../core/i18n/drawingText'
-import { loadImage } from '../../../core/imaging/imageCodec'
+import { loadImageInForeground } from '../../../core/imaging/loadImageInForeground'
 import { renderOverlaySource } from '../../../core/imaging/overlay/overlaySource'
 import type { Services } from '../../../core/services/services'
 import type { Reference } from '../../../core/storage/schemas/reference'
@@ -48,14 +48,13 @@ export class OverlayImageModel extends Store<Snapshot> {
 
 	private async updateSource(): Promise<void> {
 		const { services, reference, drawing } = this.dependencies
-		const { fileStorage } = services
 		const { simplify, lineArt } = drawing.getSnapshot().overlay
 		if (this.latestRequest?.simplify === simplify && this.latestRequest.lineArt === lineArt) return
 		const request = { simplify, lineArt }
 		this.latestRequest = request
 		this.updateSnapshot({ status: 'rendering' })
 		try {
-			this.referenceImage ??= loadImage(fileStorage, fileStorage.getUri(reference.localUri))
+			this.referenceImage ??= loadImageInForeground(services.fileStorage, reference.localUri)
 			const [referenceImage] = await Promise.all([this.referenceImage, waitForRender()])
 			if (request === this.latestRequest) this.renderSource(referenceImage, request)
 		} catch {

@@ -1,10 +1,9 @@
 import type { SkImage } from '@shopify/react-native-skia'
 
 import { waitUntilForeground } from '../../../core/async/foreground'
-import { interpolatePoints } from '../../../core/geometry/point'
+import { clampToUnitSquare, interpolatePoints } from '../../../core/geometry/point'
 import { createRectQuad, mapQuad, type Quad } from '../../../core/geometry/quad'
-import { limitLongEdge } from '../../../core/geometry/size'
-import { getImageSize, resizeImage } from '../../../core/imaging/imagePixels'
+import { shrinkImage } from '../../../core/imaging/imagePixels'
 import { importImage } from '../../../core/imaging/import/importImage'
 import { loadImageInForeground } from '../../../core/imaging/loadImageInForeground'
 import { detectSheet } from '../../../core/imaging/sheetDetection'
@@ -14,7 +13,6 @@ import { createId } from '../../../core/storage/createId'
 import type { Scan } from '../../../core/storage/schemas/scan'
 import { SCAN_DIRECTORY } from '../../../core/store/scanStore'
 import { ScanFileBatch } from '../ScanFileBatch'
-import { clampToPhoto } from '../scanGeometry'
 
 /** Sharp in the magnifier, with a quarter of the pixels of a 12-megapixel photo. */
 const PHOTO_PREVIEW_LONG_EDGE = 2048
@@ -25,15 +23,14 @@ const EDGE_TRIM = 0.003
 
 function trimCorners(corners: Quad): Quad {
 	return mapQuad(corners, (corner, index) =>
-		clampToPhoto(interpolatePoints(corner, corners[(index + 2) % 4], EDGE_TRIM))
+		clampToUnitSquare(interpolatePoints(corner, corners[(index + 2) % 4], EDGE_TRIM))
 	)
 }
 
 async function loadPreviewImage(services: Services, path: string): Promise<SkImage> {
 	const photo = await loadImageInForeground(services.fileStorage, path)
 	try {
-		const size = limitLongEdge(getImageSize(photo), PHOTO_PREVIEW_LONG_EDGE)
-		return resizeImage(services.imageRenderer, photo, size)
+		return shrinkImage(services.imageRenderer, photo, PHOTO_PREVIEW_LONG_EDGE)
 	} finally {
 		photo.dispose()
 	}

@@ -2,18 +2,19 @@ import { useEffect } from 'react'
 import { useSharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
-import type { Point } from '../../../core/geometry/point'
+import { clampToUnitSquare, type Point } from '../../../core/geometry/point'
 import { mapQuad, type Quad } from '../../../core/geometry/quad'
 import type { Rect } from '../../../core/geometry/size'
 import { useTouchGesture } from '../../../core/hooks/useTouchGesture'
-import { clampToPhoto } from '../scanGeometry'
 import { findTouchedCorner } from './cornerLayout'
 
 export type CornerDrag = { cornerIndex: number; finger: Point }
 
 export function moveCorner(corners: Quad, cornerIndex: number, point: Point): Quad {
 	'worklet'
-	return mapQuad(corners, (corner, index) => (index === cornerIndex ? clampToPhoto(point) : corner))
+	return mapQuad(corners, (corner, index) =>
+		index === cornerIndex ? clampToUnitSquare(point) : corner
+	)
 }
 
 /**

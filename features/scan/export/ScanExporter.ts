@@ -1,7 +1,7 @@
 import { waitForRender } from '../../../core/async/delay'
 import type { ShowNotice } from '../../../core/components/toast/notice'
+import { createSettingsAction } from '../../../core/components/toast/settingsAction'
 import { saveOrNotify } from '../../../core/components/toast/saveOrNotify'
-import { commonText } from '../../../core/i18n/commonText'
 import { scanText } from '../../../core/i18n/scanText'
 import { getErrorCode, ServiceError } from '../../../core/services/serviceError'
 import type { Services } from '../../../core/services/services'
@@ -99,11 +99,9 @@ export class ScanExporter extends Store<{ activity: Activity | null }> {
 	}
 
 	private showFailure(title: string, error: unknown): void {
-		const settingsAction = {
-			label: commonText.openSettings,
-			onPress: () => this.services.permissions.openSystemSettings()
-		}
-		const action = getErrorCode(error) === 'permissionDenied' ? settingsAction : undefined
+		const action = createSettingsAction(getErrorCode(error), () =>
+			this.services.permissions.openSystemSettings()
+		)
 		this.showNotice({ kind: 'error', title, detail: describeScanError(error), action })
 	}
 }

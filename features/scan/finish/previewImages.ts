@@ -2,7 +2,7 @@ import { ImageFormat, type SkImage } from '@shopify/react-native-skia'
 
 import { limitLongEdge, scaleToLongEdge } from '../../../core/geometry/size'
 import { withDisposalScope } from '../../../core/imaging/disposalScope'
-import { getImageSize, resizeImage } from '../../../core/imaging/imagePixels'
+import { shrinkImage } from '../../../core/imaging/imagePixels'
 import type { ImageRenderer } from '../../../core/imaging/imageRenderer'
 import { loadImageInForeground } from '../../../core/imaging/loadImageInForeground'
 import { tintSignature } from '../../../core/imaging/signature/tintSignature'
@@ -29,10 +29,6 @@ export type ArtworkUris = { uri: string; thumbnailUri: string }
 
 function encodeJpegUri(image: SkImage): string {
 	return `data:image/jpeg;base64,${image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY)}`
-}
-
-function shrinkImage(renderer: ImageRenderer, image: SkImage, maxLongEdge: number): SkImage {
-	return resizeImage(renderer, image, limitLongEdge(getImageSize(image), maxLongEdge))
 }
 
 export function computePreviewLayout(

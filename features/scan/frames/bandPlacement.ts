@@ -6,7 +6,10 @@ import { sumBandWidths, type FrameLayout } from './frameLayout'
 export type BandPlacement = { index: number; outer: Rect; inner: Rect; pixelSize: number }
 
 /** Returns one placement per band. Together they fill the border of `layout`. */
-export function placeBands(bands: readonly Band[], layout: FrameLayout): BandPlacement[] {
+export function computeBandPlacements(
+	bands: readonly Band[],
+	layout: FrameLayout
+): BandPlacement[] {
 	const pixelSize = sumBandWidths(bands).side / layout.artworkRect.x
 
 	function getOpening(bandCount: number): Rect {

@@ -50,7 +50,7 @@ export function computeFrameLayout(
 	const maxEdge = Math.floor(maxLongEdge)
 	if (!frame) {
 		const size = limitLongEdge(artworkSize, maxEdge)
-		return { size, artworkRect: { x: 0, y: 0, ...size }, logoRect: null }
+		return { size, artworkRect: { ...size, x: 0, y: 0 }, logoRect: null }
 	}
 
 	const border = sumBandWidths(frame.bands)

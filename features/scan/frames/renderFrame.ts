@@ -2,7 +2,7 @@ import { Skia, type SkImage } from '@shopify/react-native-skia'
 
 import { withDisposalScope } from '../../../core/imaging/disposalScope'
 import type { ImageRenderer } from '../../../core/imaging/imageRenderer'
-import { placeBands } from './bandPlacement'
+import { computeBandPlacements } from './bandPlacement'
 import { drawBands } from './drawBands'
 import { drawLogo } from './drawLogo'
 import type { Frame } from './frameCatalog'
@@ -18,7 +18,7 @@ const BACKING_COLOR = '#D8D6D2'
  * it at `layout.artworkRect`, so that nothing covers or tints the artwork.
  */
 export function renderFrame(renderer: ImageRenderer, frame: Frame, layout: FrameLayout): SkImage {
-	const placements = placeBands(frame.bands, layout)
+	const placements = computeBandPlacements(frame.bands, layout)
 	return withDisposalScope(track => {
 		const noise = track(createNoiseShader())
 		const railAtlas = track(renderRailAtlas(renderer, frame.bands, placements, noise))

@@ -56,7 +56,7 @@ function renderOnWhite(
 		if (colorMatrix) paint.setColorFilter(track(Skia.ColorFilter.MakeMatrix(colorMatrix)))
 		return renderer.renderImage(size, canvas => {
 			canvas.clear(Skia.Color('white'))
-			drawImageInRect(canvas, image, { x: 0, y: 0, ...size }, paint)
+			drawImageInRect(canvas, image, { ...size, x: 0, y: 0 }, paint)
 		})
 	})
 }
