@@ -115,3 +115,9 @@ body {
 .__expo_fast_refresh {
 	display: none !important;
 }
+
+/* As on a phone, a covered screen keeps its layout. Without it, a list would mount every row. */
+#root [aria-hidden='true'][style*='display: none'] {
+	display: flex !important;
+	visibility: hidden;
+}
