@@ -1,6 +1,6 @@
 import { ImageFormat, type SkImage } from '@shopify/react-native-skia'
 
-import { limitLongEdge, scaleToLongEdge } from '../../../core/geometry/size'
+import { scaleToLongEdge } from '../../../core/geometry/size'
 import { withDisposalScope } from '../../../core/imaging/disposalScope'
 import { shrinkImage } from '../../../core/imaging/imagePixels'
 import type { ImageRenderer } from '../../../core/imaging/imageRenderer'
