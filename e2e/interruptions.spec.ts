@@ -59,3 +59,23 @@ test('Fine-Tune keeps its offset after the app was in the background', async ({ 
 
 	await expect(page.getByText('+1 px')).toBeVisible()
 })
+
+test('a sheet that is closed before it has appeared does not stay open', async ({ page }) => {
+	await getButton(page, 'Settings').tap()
+	const closing = page.evaluate(
+		() =>
+			new Promise(resolve => {
+				new MutationObserver((_, observer) => {
+					const closeButton = document.querySelector('[role="dialog"] [aria-label="Close"]')
+					if (!closeButton) return
+					observer.disconnect()
+					resolve(closeButton.click())
+				}).observe(document.body, { subtree: true, childList: true })
+			})
+	)
+
+	await page.getByRole('button', { name: 'Draw or import' }).tap()
+	await closing
+
+	await expect(page.getByRole('dialog')).toHaveCount(0)
+})

@@ -4,7 +4,7 @@ import {
 	BottomSheetScrollView,
 	type BottomSheetBackdropProps
 } from '@gorhom/bottom-sheet'
-import { useEffect, useRef, type ReactNode } from 'react'
+import { useLayoutEffect, useRef, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -41,7 +41,12 @@ export function Sheet({ title, hint, onClose, children }: Props) {
 	const insets = useSafeAreaInsets()
 	const modalRef = useRef<BottomSheetModal>(null)
 
-	useEffect(() => modalRef.current?.present(), [])
+	useLayoutEffect(() => {
+		const modal = modalRef.current
+		modal?.present()
+		// A modal that is unmounted before its first animation would otherwise stay in the portal.
+		return () => modal?.dismiss()
+	}, [])
 	useSheetRegistration()
 	useHardwareBack(onClose)
 

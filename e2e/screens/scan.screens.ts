@@ -89,6 +89,7 @@ const cornerStates: ScreenState[] = [
 	},
 	{
 		name: 'corners-magnifier',
+		isTransient: true,
 		settings: HANDHELD,
 		async reach({ page, touch }) {
 			await photographArtwork(page)

@@ -11,6 +11,7 @@ function openPad(page: Page) {
 export const screenStates: ScreenState[] = [
 	{
 		name: 'pad',
+		isTransient: true,
 		async reach(fixtures) {
 			await getButton(fixtures.page, 'Settings').tap()
 			await openPad(fixtures.page)

@@ -18,7 +18,7 @@ export type ScreenState = {
 	/** Lower case with hyphens, and unique in its file. */
 	name: string
 	settings?: Partial<FakeSettings>
-	/** True if the state ends by itself, as a toast does. It is reached again for each screenshot. */
+	/** True if the state ends by itself or cannot be resized. It is reached again for each screenshot. */
 	isTransient?: boolean
 	/** Drives the UI from the first screen, and resolves when the state is visible. */
 	reach(fixtures: AppFixtures & { page: Page }): Promise<unknown>
