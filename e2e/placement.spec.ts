@@ -95,6 +95,14 @@ test('Rotate 90° turns the reference clockwise about its center', async ({ page
 	)
 })
 
+test('the reference can be enlarged without a pinch', async ({ page, storage }) => {
+	await selectTool(page, 'Position')
+
+	await getButton(page, 'Make larger').tap()
+
+	expect((await readOpenDrawing(storage)).overlay.scale).toBeCloseTo(1.05)
+})
+
 test('Reset undoes a drag and a page angle', async ({ page, touch }) => {
 	await touch.dragBy(marker, { x: 30, y: 40 })
 	await selectTool(page, 'Position')

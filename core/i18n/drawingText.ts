@@ -47,6 +47,8 @@ export const drawingText = {
 	opacity: 'Opacity',
 	brightness: 'Brightness',
 	pageAngle: 'Page angle',
+	shrink: 'Make smaller',
+	enlarge: 'Make larger',
 	rotate: 'Rotate 90°',
 	unlockToMove: 'Unlock the reference to change its position.',
 	valueLevels: 'Value levels',

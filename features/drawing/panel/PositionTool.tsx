@@ -1,24 +1,34 @@
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '../../../core/components/AppText'
-import { Button } from '../../../core/components/Button'
 import { playHaptic } from '../../../core/components/haptics'
-import { normalizeAngle } from '../../../core/geometry/scalar'
+import { IconButton } from '../../../core/components/IconButton'
+import { ToolButton } from '../../../core/components/ToolButton'
+import { clampValue, normalizeAngle } from '../../../core/geometry/scalar'
 import { commonText } from '../../../core/i18n/commonText'
 import { drawingText } from '../../../core/i18n/drawingText'
-import { formatSigned } from '../../../core/i18n/formatSigned'
 import { DRAWING_RANGES, type Placement } from '../../../core/storage/schemas/drawing'
+import { RADIUS } from '../../../core/theme/layout'
+import { useAppTheme } from '../../../core/theme/ThemeContext'
 import { DEFAULT_PLACEMENT } from '../geometry/placement'
 import { ControlRow } from './ControlRow'
 import { LabeledSlider } from './LabeledSlider'
 import { useOverlayEditing } from './useOverlayEditing'
 
+const SCALE_STEP_FACTOR = 1.05
+
 export function PositionTool() {
+	const { colors } = useAppTheme()
 	const { drawing, overlay, previewChanges } = useOverlayEditing()
 
 	function snapPlacement(changes: Partial<Placement>) {
 		playHaptic('snap')
 		drawing.updatePlacement(changes)
+	}
+
+	function multiplyScale(factor: number) {
+		const { min, max } = DRAWING_RANGES.scale
+		snapPlacement({ scale: clampValue(overlay.scale * factor, min, max) })
 	}
 
 	if (overlay.locked) {
@@ -30,20 +40,36 @@ export function PositionTool() {
 	}
 	return (
 		<>
-			<ControlRow>
-				<AppText variant="captionStrong" color="textMuted" tabular style={styles.readout}>
-					{Math.round(overlay.scale * 100)}% · {formatSigned(Math.round(overlay.rotationDeg))}°
-				</AppText>
-				<Button
-					variant="neutral"
-					compact
+			<ControlRow style={styles.row}>
+				<View style={[styles.stepper, { backgroundColor: colors.surfaceMuted }]}>
+					<IconButton
+						icon="minus"
+						label={drawingText.shrink}
+						onPress={() => multiplyScale(1 / SCALE_STEP_FACTOR)}
+					/>
+					<AppText
+						variant="captionStrong"
+						centered
+						tabular
+						numberOfLines={1}
+						adjustsFontSizeToFit
+						style={styles.readout}
+					>
+						{Math.round(overlay.scale * 100)}%
+					</AppText>
+					<IconButton
+						icon="plus"
+						label={drawingText.enlarge}
+						onPress={() => multiplyScale(SCALE_STEP_FACTOR)}
+					/>
+				</View>
+				<ToolButton
 					icon="rotate-right"
 					label={drawingText.rotate}
 					onPress={() => snapPlacement({ rotationDeg: normalizeAngle(overlay.rotationDeg + 90) })}
 				/>
-				<Button
-					variant="neutral"
-					compact
+				<ToolButton
+					icon="restore"
 					label={commonText.reset}
 					onPress={() => snapPlacement(DEFAULT_PLACEMENT)}
 				/>
@@ -61,5 +87,7 @@ export function PositionTool() {
 }
 
 const styles = StyleSheet.create({
+	row: { gap: 6 },
+	stepper: { flex: 1, borderRadius: RADIUS.round, flexDirection: 'row', alignItems: 'center' },
 	readout: { flex: 1 }
 })
