@@ -46,6 +46,15 @@ test('a move by hand ends the Undo of Fit to page', async () => {
 	expect(session.alignment.getSnapshot().undoable).toBeNull()
 })
 
+test('locking clears the result of Fit to page, so that it is not shown as a realignment', async () => {
+	const { session } = createDrawingFixture({ scene: 'blankSheet' })
+	expect(await runUntilSettled(session.alignment.fitToPage())).toBe(true)
+
+	session.drawing.setLocked(true)
+
+	expect(session.alignment.getSnapshot().status).toBe('idle')
+})
+
 test.each([
 	['a dark frame', { scene: 'dark' }, 'Add light'],
 	['a frame of unknown rotation', { snapshotFails: true }, 'usable picture']

@@ -99,6 +99,7 @@ export class AlignmentModel extends Store<Snapshot> {
 		const { undoable } = this.getSnapshot()
 		if (undoable && !this.dependencies.drawing.isUnmovedSince(undoable.after)) {
 			this.updateSnapshot({ undoable: null })
+			this.dismissResult()
 		}
 	}
 }
