@@ -11,11 +11,12 @@ const { outputDirectory, variants, deviceScaleFactor }: ScreenshotOptions = JSON
 test.use({ deviceScaleFactor })
 
 for (const state of loadScreenStates()) {
-	// A state is reached once, at 390x844, for each group of variants.
+	// A state is reached once for each group of variants.
 	const variantGroups = state.isTransient ? variants.map(variant => [variant]) : [variants]
 	for (const group of variantGroups) {
 		const title = state.isTransient ? `${state.name} ${group[0].name}` : state.name
 		test(title, async ({ app, page, pageErrors, storage, touch }) => {
+			if (state.isTransient) await page.setViewportSize(group[0].viewport)
 			await app.open({ hasSafeAreaInsets: true, ...state.settings })
 			await state.reach({ app, page, pageErrors, storage, touch })
 			for (const { name, viewport, colorScheme } of group) {
