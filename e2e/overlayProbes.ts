@@ -2,10 +2,12 @@ import type { Page } from '@playwright/test'
 
 import { getDistance, type Point } from '../core/geometry/point'
 import { projectQuad, UNIT_QUAD, type Quad } from '../core/geometry/quad'
+import { computeCentroid } from '../core/vision/alignment/pointSets'
+import type { RgbaImage } from '../core/vision/rgbaImage'
 import { createOverlayMatrix } from '../features/drawing/geometry/overlayMatrix'
 import { readOpenDrawing } from './drawingActions'
+import { findPixels } from './scanPixels'
 import { capturePixels, createImageFile } from './support/pixels'
-import type { RgbaImage } from '../core/vision/rgbaImage'
 import type { StorageDriver } from './support/StorageDriver'
 
 const REFERENCE_SIZE = { width: 600, height: 800 }
@@ -16,16 +18,10 @@ export function createMarkerFile() {
 }
 
 /** Returns the centroid of the marker's pixels, or null if it is not visible. */
-export function findMarker({ data, width }: RgbaImage): Point | null {
-	const sum = { x: 0, y: 0, pixelCount: 0 }
-	for (let index = 0; index < data.length / 4; index++) {
-		const [red, green, blue] = data.subarray(index * 4, index * 4 + 3)
-		if (red - green < 80 || blue - green < 80) continue
-		sum.x += (index % width) + 0.5
-		sum.y += Math.floor(index / width) + 0.5
-		sum.pixelCount += 1
-	}
-	return sum.pixelCount > 0 ? { x: sum.x / sum.pixelCount, y: sum.y / sum.pixelCount } : null
+export function findMarker(image: RgbaImage): Point | null {
+	const pixels = findPixels(image, (red, green, blue) => red - green >= 80 && blue - green >= 80)
+	const pixelCenters = pixels.map(({ x, y }) => ({ x: x + 0.5, y: y + 0.5 }))
+	return pixelCenters.length > 0 ? computeCentroid(pixelCenters) : null
 }
 
 export async function findMarkerOnScreen(page: Page): Promise<Point | null> {

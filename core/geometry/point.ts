@@ -7,6 +7,13 @@ export function getDistance(first: Point, second: Point): number {
 	return Math.hypot(second.x - first.x, second.y - first.y)
 }
 
+/** Returns the index of the smallest of `distances`, or null if it exceeds `maxDistance`. */
+export function findNearestIndex(distances: readonly number[], maxDistance: number): number | null {
+	'worklet'
+	const minDistance = Math.min(...distances)
+	return minDistance <= maxDistance ? distances.indexOf(minDistance) : null
+}
+
 export function subtractPoints(end: Point, start: Point): Point {
 	'worklet'
 	return { x: end.x - start.x, y: end.y - start.y }

@@ -1,5 +1,5 @@
 import { projectPoint, type Matrix3 } from '../../../core/geometry/matrix'
-import { getDistance, type Point } from '../../../core/geometry/point'
+import { findNearestIndex, getDistance, type Point } from '../../../core/geometry/point'
 import { MIN_TOUCH_SIZE } from '../../../core/theme/layout'
 
 /** Returns the index of the point that `matrix` projects nearest to `touch`; -1 if none is near. */
@@ -9,6 +9,5 @@ export function findTouchedIndex(points: readonly Point[], matrix: Matrix3, touc
 		const projected = projectPoint(matrix, point)
 		return projected ? getDistance(projected, touch) : Infinity
 	})
-	const minDistance = Math.min(...distances)
-	return minDistance <= MIN_TOUCH_SIZE / 2 ? distances.indexOf(minDistance) : -1
+	return findNearestIndex(distances, MIN_TOUCH_SIZE / 2) ?? -1
 }

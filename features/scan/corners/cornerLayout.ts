@@ -1,4 +1,4 @@
-import { getDistance, type Point } from '../../../core/geometry/point'
+import { findNearestIndex, getDistance, type Point } from '../../../core/geometry/point'
 import type { Quad } from '../../../core/geometry/quad'
 import { clampValue } from '../../../core/geometry/scalar'
 import type { Rect, Size } from '../../../core/geometry/size'
@@ -20,8 +20,7 @@ export function toStagePoint(point: Point, photoRect: Rect): Point {
 export function findTouchedCorner(corners: Quad, photoRect: Rect, point: Point): number | null {
 	'worklet'
 	const distances = corners.map(corner => getDistance(toStagePoint(corner, photoRect), point))
-	const nearestDistance = Math.min(...distances)
-	return nearestDistance <= GRAB_RADIUS ? distances.indexOf(nearestDistance) : null
+	return findNearestIndex(distances, GRAB_RADIUS)
 }
 
 /** Puts the magnifier above `finger`. Near the top of the stage it swings to the wider side. */
